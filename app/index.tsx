@@ -1,0 +1,2 @@
+import { Text } from 'react-native'
+export default () => <Text className="text-primary">Slowleaf</Text>

@@ -1,0 +1,16 @@
+const path = require('node:path')
+const { getDefaultConfig } = require('expo/metro-config')
+const { withNativeWind } = require('nativewind/metro')
+
+/** The bundler set-up that the release root and `dev/` share. */
+module.exports = (projectRoot) =>
+  withNativeWind(
+    { ...getDefaultConfig(projectRoot), watchFolders: [__dirname] },
+    {
+      input: path.join(__dirname, 'src/theme/global.css'),
+      configPath: path.join(__dirname, 'tailwind.config.ts'),
+      // NativeWind's default of 14 would shrink every size on a phone.
+      inlineRem: 16,
+      disableTypeScriptGeneration: true,
+    },
+  )
