@@ -1,0 +1,16 @@
+import { STAGES, type Stage } from '@/care/vocabulary'
+
+/** Each stage of growth brings one more layer of the drawing. */
+export const LAYER_OF_STAGE = {
+  rooting: 'roots',
+  sprouting: 'stems',
+  leafing: 'leaves',
+  established: 'vessels',
+  mature: 'mature',
+} as const satisfies Record<Stage, string>
+
+export const stagesUpTo = (stage: Stage) =>
+  STAGES.slice(0, STAGES.indexOf(stage) + 1)
+
+export const stageAfter = (stage: Stage): Stage | undefined =>
+  STAGES[STAGES.indexOf(stage) + 1]
