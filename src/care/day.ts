@@ -50,6 +50,8 @@ export const addDays = (day: Day, count: number) =>
 
 export const daysBetween = (from: Day, to: Day) => toNumber(to) - toNumber(from)
 
+export const compareDays = (a: Day, b: Day) => daysBetween(b, a)
+
 export const later = (a: Day, b: Day) => (a > b ? a : b)
 
 export const earlier = (a: Day, b: Day) => (a < b ? a : b)
