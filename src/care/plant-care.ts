@@ -84,5 +84,8 @@ export function careOn(
 export const soilTasksOf = (care: PlantCare) =>
   care.tasks.filter((task) => !isChore(task.type))
 
+export const foundDryToday = (care: PlantCare) =>
+  care.checkInsToday.at(-1)?.soil === 'dry'
+
 export const isOpen = (care: PlantCare, type: Task['type']) =>
   care.tasks.some((task) => task.type === type)

@@ -7,6 +7,7 @@ import {
   type CheckIn,
   nextEventId,
   type PlantStory,
+  type StoryEvent,
   type TaskMark,
 } from './story'
 import { tidyNote } from './text'
@@ -91,13 +92,17 @@ export function withMarks(
   return { ...story, marks: [...story.marks, ...marks] }
 }
 
-/** Takes back check-ins and marks. A stage goes with them only on its own day. */
+/** Takes events back. A stage goes with its check-in only on its own day. */
 export function without(care: PlantCare, ids: readonly number[]): PlantStory {
   const { story, today } = care
+  const { record } = story
+  const stays = ({ id }: StoryEvent) => !ids.includes(id)
   return {
-    ...story,
-    checkIns: story.checkIns.filter(({ id }) => !ids.includes(id)),
-    marks: story.marks.filter(({ id }) => !ids.includes(id)),
+    record: record.edits.every(stays)
+      ? record
+      : { ...record, edits: record.edits.filter(stays) },
+    checkIns: story.checkIns.filter(stays),
+    marks: story.marks.filter(stays),
     stagesReached: story.stagesReached.filter(
       ({ checkInId, localDay }) => localDay < today || !ids.includes(checkInId),
     ),

@@ -1,5 +1,5 @@
 import { choreCadence, choreDueDay, feedHold } from './chores'
-import { type Day, earlier } from './day'
+import { type Day, earlier, later } from './day'
 import { needsAttention } from './health'
 import { soilDueDays } from './soil'
 import type { CareState } from './state'
@@ -43,8 +43,11 @@ function choreTasks(
   return chores
     .filter((chore) => chore !== 'feed' || mayFeed)
     .flatMap((type) => {
-      const dueDay = choreDueDay(state, type)
-      return dueDay && dueDay <= today ? [{ type, dueDay }] : []
+      const due = choreDueDay(state, type)
+      if (!due || due > today) return []
+      // A chore is not late for days on which it was never offered.
+      const offeredFrom = type === 'feed' ? today : state.stageEnteredAt
+      return [{ type, dueDay: later(due, offeredFrom) }]
     })
     .slice(0, Math.max(0, CHORES_A_DAY - handled.length))
 }
