@@ -1,6 +1,10 @@
 import { memo } from 'react'
-import Svg, { Path, Rect } from 'react-native-svg'
+import { View } from 'react-native'
+import Svg from 'react-native-svg'
 import type { SpeciesId, Stage } from '@/care/vocabulary'
+import { Pieces } from './paper/Pieces'
+import { viewBoxOf } from './paper/piece'
+import { tileOf } from './tile'
 
 interface Props {
   speciesId: SpeciesId
@@ -9,12 +13,29 @@ interface Props {
   needsAttention?: boolean
 }
 
-export const MiniScene = memo(function MiniScene({ size }: Props) {
+const CORNER_SHARE = 0.26
+
+export const MiniScene = memo(function MiniScene({
+  speciesId,
+  stage,
+  size,
+  needsAttention = false,
+}: Props) {
+  const { box, pieces } = tileOf(speciesId, stage, needsAttention)
   return (
-    <Svg width={size} height={size} viewBox="0 0 100 100" aria-hidden>
-      <Rect width={100} height={100} rx={26} fill="#DCECCB" />
-      <Path d="M50 64C24 50 34 24 50 14C66 24 76 50 50 64Z" fill="#4F8A45" />
-      <Path d="M32 62H68L63 90H37Z" fill="#D98E64" />
-    </Svg>
+    <View
+      aria-hidden
+      style={{
+        width: size,
+        height: size,
+        borderRadius: size * CORNER_SHARE,
+        overflow: 'hidden',
+        pointerEvents: 'none',
+      }}
+    >
+      <Svg width={size} height={size} viewBox={viewBoxOf(box)}>
+        <Pieces pieces={pieces} />
+      </Svg>
+    </View>
   )
 })

@@ -14,3 +14,8 @@ export const stagesUpTo = (stage: Stage) =>
 
 export const stageAfter = (stage: Stage): Stage | undefined =>
   STAGES[STAGES.indexOf(stage) + 1]
+
+export const hasReached = (stage: Stage, goal: Stage) =>
+  STAGES.indexOf(stage) >= STAGES.indexOf(goal)
+
+export const laterOf = (a: Stage, b: Stage) => (hasReached(a, b) ? a : b)

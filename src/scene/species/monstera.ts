@@ -1,0 +1,135 @@
+import { cut, strip } from '../paper/piece'
+import { bothSides, dots, oval, stamp, taper } from '../paper/shapes'
+import { evenLeaf, leaf, SEATED, type SpeciesArt, stem } from '../plant/parts'
+import { deep, fresh, lit, mid } from '../plant/tones'
+
+const MIDRIB = 'M-1.5 0L0 -96L1.5 0Z'
+const HOLE = oval(0, 0, 4.4, 2.3)
+
+const split = evenLeaf(
+  [
+    'M0 0C2 16 14 27 29 25C40 23 49 16 53 6Q54 2 50 3C42 5 32 5 24 3',
+    'C18 1 19 -4 24 -4C36 -2 47 -4 55 -8Q58 -9 58 -13C59 -19 58 -26 57 -31',
+    'Q56 -35 53 -32C43 -25 31 -20 21 -18C15 -17 14 -23 20 -25',
+    'C32 -28 44 -35 51 -43Q54 -46 52 -50C51 -54 48 -59 46 -62Q44 -65 42 -61',
+    'C36 -53 27 -45 18 -41C13 -39 10 -45 15 -48C24 -54 31 -62 35 -72',
+    'Q36 -76 34 -78C32 -80 29 -83 27 -84Q24 -86 23.5 -82C22 -76 18 -69 13 -65',
+    'C9 -62 6 -66 8 -69C13 -75 15 -81 16 -88Q16 -92 13 -94C8 -97 4 -100 0 -107Z',
+    stamp(HOLE, [10, -7, 1, -8], [9, -36, 0.9, -35]),
+  ].join(''),
+  ({ vein }) => [
+    cut(MIDRIB, vein),
+    strip(
+      bothSides(
+        'M0 -1Q16 16 38 14M0 -12Q28 -10 50 -19M0 -27Q26 -34 43 -48M0 -50Q18 -57 28 -73',
+      ),
+      vein,
+      1,
+      0.7,
+    ),
+  ],
+)
+
+const notched = evenLeaf(
+  [
+    'M0 0C3 15 14 23 27 21C44 18 53 0 52 -20Q51 -25 47 -22C39 -17 30 -14 22 -14',
+    'C16 -14 16 -21 22 -22C32 -23 42 -28 48 -34Q50 -37 49 -41C47 -48 44 -54 41 -59',
+    'Q38 -62 36 -58C31 -51 25 -46 19 -43C13 -41 11 -47 16 -50C23 -55 28 -61 31 -68',
+    'Q32 -73 29 -76C19 -87 7 -93 0 -105Z',
+  ].join(''),
+  ({ vein }) => [
+    cut(MIDRIB, vein),
+    strip(
+      bothSides('M0 -3Q20 4 40 -3M0 -26Q22 -30 38 -43M0 -54Q13 -60 21 -72'),
+      vein,
+      1.4,
+      0.7,
+    ),
+  ],
+)
+
+const whole = evenLeaf(
+  'M0 0C3 14 13 20 24 18C44 14 51 -10 46 -34C40 -66 12 -84 0 -104Z',
+  ({ vein }) => [
+    cut(MIDRIB, vein),
+    strip(
+      bothSides('M0 -4Q18 2 34 -4M0 -26Q20 -26 34 -38M0 -50Q13 -53 21 -64'),
+      vein,
+      1.8,
+      0.7,
+    ),
+  ],
+)
+
+const furled = evenLeaf('M0 4C9 0 13 -18 10 -34C8 -50 3 -62 0 -74Z')
+
+export const monstera: SpeciesArt = {
+  backdrop: '#F6DFCE',
+  furled,
+  stalk: { color: '#6C9F4B', width: 3.2 },
+  // biome-ignore format: a table
+  upright: [
+    leaf('mature',      split,   deep,  [-6, 8],  [-52, -112], -48,  72, -16),
+    leaf('mature',      split,   deep,  [8, 8],   [62, -76],   82,   68, 26),
+    leaf('mature',      split,   mid,   [2, 8],   [22, -126],  22,   88, 12),
+    leaf('mature',      split,   mid,   [-10, 8], [-66, -56],  -102, 62, -24),
+    leaf('established', split,   deep,  [10, 8],  [40, -32],   108,  48, 22),
+    leaf('established', notched, deep,  [-12, 8], [-30, -22],  -112, 38, -20),
+    leaf('sprouting',   split,   lit,   [-1, 8],  [-7, -72],   -12,  52, -8),
+    leaf('leafing',     whole,   mid,   [3, 8],   [0, -22],    4,    26, 8),
+    leaf('sprouting',   notched, mid,   [5, 8],   [21, -54],   44,   40, 14),
+    leaf('sprouting',   notched, lit,   [-6, 8],  [-22, -44],  -54,  36, -14),
+    leaf('rooting',     furled,  fresh, [-3, 4],  SEATED,      -6,   38, -14),
+  ],
+  trailing: [
+    stem(
+      'mature',
+      'M14 -4C26 -22 46 -12 48 12C50 34 44 46 56 56C64 63 74 58 82 62',
+      '#A47C52',
+      2.6,
+    ),
+  ],
+  roots: [
+    cut(
+      taper(
+        'M-3 22Q-14 26 -20 22M8 30Q16 30 22 36M-12 38Q-20 38 -23 44M3 42Q-4 46 -5 54',
+        2,
+      ),
+      '#CDB58C',
+    ),
+    cut(
+      taper(
+        'M-4 8C-16 14 -8 26 -12 36C-14 42 -18 46 -15 54M-2 8C2 20 -3 28 1 38C4 45 8 48 6 55M0 8C14 12 8 24 13 33C17 40 20 44 17 52',
+        5,
+      ),
+      '#F3E5C3',
+    ),
+    strip('M-11 8L7 6', '#7FA653', 7),
+  ],
+  pot: {
+    glaze: '#FBF4E6',
+    rim: '#E9D9BC',
+    mouth: 40,
+    body: 'M-40 -5L-39 44Q-38 62 -22 62L22 62Q38 62 39 44L40 -5',
+    shade: 'M40 -5L39 44Q38 62 22 62L14 62Q28 58 29 42L30 0Z',
+    pattern: [
+      cut(
+        `${bothSides('M18 38Q30 38 39.2 33L39 44Q38 62 22 62L0 62L0 53L18 53Z')}`,
+        '#DE9468',
+      ),
+      cut(
+        dots(
+          [-31, 10, 0.9],
+          [-24, 20, 0.7],
+          [-32, 26, 0.8],
+          [-16, 10, 0.8],
+          [3, 9, 0.7],
+          [18, 13, 0.9],
+          [26, 26, 0.8],
+          [33, 12, 0.7],
+        ),
+        '#A98462',
+      ),
+    ],
+  },
+}

@@ -1,0 +1,54 @@
+import type { SpeciesId, Stage } from '@/care/vocabulary'
+import {
+  type Box,
+  boxAround,
+  cut,
+  type Piece,
+  squareAround,
+} from './paper/piece'
+import { arch, slab } from './paper/shapes'
+import { drawPlant, type PlantLook } from './plant/draw-plant'
+import { FOOT } from './plant/vessels'
+import { SPECIES_ART } from './species'
+
+interface Tile {
+  box: Box
+  pieces: Piece[]
+}
+
+const MARGIN = 0.06
+const SILL_TOP = FOOT - 7
+
+// A recycled list cell asks for another plant's tile in the middle of a scroll.
+const drawn = new Map<string, Tile>()
+
+export function tileOf(
+  speciesId: SpeciesId,
+  stage: Stage,
+  needsAttention: boolean,
+) {
+  const key = `${speciesId} ${stage} ${needsAttention}`
+  const tile =
+    drawn.get(key) ?? drawTile({ speciesId, stage, needsAttention, flat: true })
+  drawn.set(key, tile)
+  return tile
+}
+
+function drawTile(look: PlantLook): Tile {
+  const plant = drawPlant(look)
+  const box = squareAround(boxAround(plant), MARGIN)
+  const side = box.right - box.left
+  return {
+    box,
+    pieces: [
+      cut(
+        slab(side, box.top - 1, box.bottom + 1),
+        SPECIES_ART[look.speciesId].backdrop,
+      ),
+      cut(arch(side * 0.37, box.top + side * 0.09, SILL_TOP), '#FFFFFF', 0.5),
+      cut(slab(side, SILL_TOP, FOOT + 26), '#D9B98C'),
+      cut(slab(side, SILL_TOP, FOOT + 12), '#E8CFA8'),
+      ...plant,
+    ],
+  }
+}
