@@ -4,8 +4,8 @@ import { phonePhotoFolder as photos } from '../photo-folder'
 const documents = jest.spyOn(Paths, 'document', 'get')
 
 beforeEach(() => {
-  documents.mockReturnValue(new Directory('file:///mock/document/before'))
-  Paths.document.create()
+  documents.mockReturnValue(new Directory('file:///app-1/Documents'))
+  Paths.document.create({ intermediates: true })
 })
 
 afterEach(() => Paths.document.delete())
@@ -37,13 +37,14 @@ it('does not mind removing a photo that is already gone', async () => {
 
 it('follows the documents folder when an update moves it', async () => {
   await photos.save('leafy.jpg', '/9j/')
-  const moved = new Directory('file:///mock/document/after')
+  const updatedApp = new Directory('file:///app-2')
+  updatedApp.create({ intermediates: true })
 
-  await Paths.document.move(moved)
-  documents.mockReturnValue(moved)
+  await Paths.document.move(updatedApp)
+  documents.mockReturnValue(new Directory(updatedApp, 'Documents'))
 
   expect(new File(photos.uriOf('leafy.jpg')).info()).toMatchObject({
-    uri: 'file:///mock/document/after/photos/leafy.jpg',
+    uri: 'file:///app-2/Documents/photos/leafy.jpg',
     exists: true,
   })
 })
