@@ -5,9 +5,9 @@ import type { Sky, SpeciesId, Stage } from '@/care/vocabulary'
 import { frameScene } from './framing'
 import { stageAfter } from './layers'
 import { boxAround } from './paper/piece'
-import { drawPlant } from './plant/draw-plant'
+import { drawPlant, type PlantLook } from './plant/draw-plant'
 import { GrowingPlant } from './plant/GrowingPlant'
-import { Room, wallColor } from './room/Room'
+import { Room } from './room/Room'
 import { Outdoors } from './sky/Outdoors'
 
 interface Props {
@@ -44,23 +44,15 @@ export function GrowthScene({
   insets: { top, bottom },
 }: Props) {
   const reducesMotion = useReducedMotion()
+  const light = isDaylight ? 'day' : 'lamp'
 
-  const { shown, coming } = useMemo(() => {
-    const draw = (at: Stage) =>
-      drawPlant({ speciesId, stage: at, wateredToday, needsAttention })
-    const next = stageAfter(stage)
-    return { shown: draw(stage), coming: next ? draw(next) : [] }
-  }, [speciesId, stage, wateredToday, needsAttention])
-
+  const { shown, coming, box } = useMemo(
+    () => drawGrowth({ speciesId, stage, wateredToday, needsAttention, light }),
+    [speciesId, stage, wateredToday, needsAttention, light],
+  )
   const cameras = useMemo(
-    () =>
-      frameScene(boxAround([...shown, ...coming]), {
-        width,
-        height,
-        top,
-        bottom,
-      }),
-    [shown, coming, width, height, top, bottom],
+    () => frameScene(box, { width, height, top, bottom }),
+    [box, width, height, top, bottom],
   )
 
   return (
@@ -72,7 +64,6 @@ export function GrowthScene({
         width,
         height,
         overflow: 'hidden',
-        backgroundColor: wallColor(isDaylight),
       }}
     >
       <Outdoors
@@ -96,4 +87,21 @@ export function GrowthScene({
       />
     </View>
   )
+}
+
+/** The plant now and a stage on, and the box that holds both. */
+function drawGrowth(look: PlantLook) {
+  const { speciesId, stage, needsAttention } = look
+  const next = stageAfter(stage)
+  const shown = drawPlant(look)
+  const coming = next ? drawPlant({ ...look, stage: next }) : []
+  // Framed alone, a drooping plant would be shown larger than a healthy one.
+  const healthy = needsAttention
+    ? drawPlant({ speciesId, stage: next ?? stage })
+    : []
+  return {
+    shown,
+    coming,
+    box: boxAround([...(next ? coming : shown), ...healthy]),
+  }
 }

@@ -6,7 +6,6 @@ import { Pieces } from './paper/Pieces'
 import { type Box, viewBoxOf } from './paper/piece'
 import { drawPlant } from './plant/draw-plant'
 import { FOOT } from './plant/vessels'
-import { Glow } from './room/Glow'
 import { drawWindow } from './room/window'
 import { Landscape } from './sky/Landscape'
 import { weatherLayers } from './sky/weather'
@@ -18,15 +17,15 @@ interface Props {
   size: number
 }
 
-const VIEW: Box = { left: -182, top: -300, right: 182, bottom: 64 }
+const VIEW: Box = { left: -190, top: -326, right: 190, bottom: 54 }
 const SILL_HALF = 146
-/** Young plants are drawn close up, yet each stage stands taller. */
+/** Young plants are drawn close up, so that they aren't lost in the window. */
 const CLOSE_UP: Record<Stage, number> = {
-  rooting: 1.9,
-  sprouting: 1.45,
-  leafing: 1.35,
-  established: 1.3,
-  mature: 1.05,
+  rooting: 2,
+  sprouting: 1.55,
+  leafing: 1.45,
+  established: 1.25,
+  mature: 1.15,
 }
 
 export const Vignette = memo(function Vignette({
@@ -41,10 +40,15 @@ export const Vignette = memo(function Vignette({
       <Svg width={size} height={size} viewBox={viewBoxOf(VIEW)}>
         <Landscape sky={sky} />
         <Pieces pieces={weatherLayers(sky).flatMap(({ pieces }) => pieces)} />
-        {!isDaylight && <Glow x={0} y={-118} radius={128} />}
         <Pieces pieces={drawWindow(isDaylight, SILL_HALF)} />
         <G transform={`scale(${CLOSE_UP[stage]}) translate(0 ${-FOOT})`}>
-          <Pieces pieces={drawPlant({ speciesId, stage })} />
+          <Pieces
+            pieces={drawPlant({
+              speciesId,
+              stage,
+              light: isDaylight ? 'day' : 'lamp',
+            })}
+          />
         </G>
       </Svg>
     </View>

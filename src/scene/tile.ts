@@ -16,7 +16,9 @@ interface Tile {
   pieces: Piece[]
 }
 
-const MARGIN = 0.06
+const MARGIN = 0.05
+/** A glass alone is square, and would crowd the tile's round corners. */
+const GLASS_MARGIN = 0.09
 const SILL_TOP = FOOT - 7
 
 // A recycled list cell asks for another plant's tile in the middle of a scroll.
@@ -28,15 +30,17 @@ export function tileOf(
   needsAttention: boolean,
 ) {
   const key = `${speciesId} ${stage} ${needsAttention}`
-  const tile =
-    drawn.get(key) ?? drawTile({ speciesId, stage, needsAttention, flat: true })
+  const tile = drawn.get(key) ?? drawTile({ speciesId, stage, needsAttention })
   drawn.set(key, tile)
   return tile
 }
 
 function drawTile(look: PlantLook): Tile {
   const plant = drawPlant(look)
-  const box = squareAround(boxAround(plant), MARGIN)
+  const box = squareAround(
+    boxAround(plant),
+    look.stage === 'rooting' ? GLASS_MARGIN : MARGIN,
+  )
   const side = box.right - box.left
   return {
     box,
@@ -45,7 +49,7 @@ function drawTile(look: PlantLook): Tile {
         slab(side, box.top - 1, box.bottom + 1),
         SPECIES_ART[look.speciesId].backdrop,
       ),
-      cut(arch(side * 0.37, box.top + side * 0.09, SILL_TOP), '#FFFFFF', 0.5),
+      cut(arch(side * 0.37, box.top + side * 0.09, SILL_TOP), '#FFFFFF', 0.36),
       cut(slab(side, SILL_TOP, FOOT + 26), '#D9B98C'),
       cut(slab(side, SILL_TOP, FOOT + 12), '#E8CFA8'),
       ...plant,

@@ -1,4 +1,4 @@
-import { curvesOf, pointAt } from './path'
+import { curvesOf, type Point, pointAt } from './path'
 
 /** One piece of coloured paper. A drawing is a list of them, back to front. */
 export interface Piece {
@@ -7,6 +7,9 @@ export interface Piece {
   opacity: number
   /** Set on a strip that follows the path, absent on a shape that fills it. */
   width?: number
+  shift?: Point
+  /** Lies on another piece, so it adds nothing to the drawing's size. */
+  isDetail?: boolean
 }
 
 export interface Box {
@@ -30,18 +33,20 @@ export const strip = (
 ): Piece => ({ path, color, width, opacity })
 
 /** The piece as attributes of an SVG path. */
-export const attributesOf = ({ path, color, opacity, width }: Piece) =>
-  width === undefined
-    ? { d: path, fill: color, fillOpacity: opacity }
-    : ({
-        d: path,
-        fill: 'none',
-        stroke: color,
-        strokeOpacity: opacity,
-        strokeWidth: width,
-        strokeLinecap: 'round',
-        strokeLinejoin: 'round',
-      } as const)
+export function attributesOf({ path, color, opacity, width, shift }: Piece) {
+  const shape = { d: path, transform: shift && `translate(${shift.join(' ')})` }
+  if (width === undefined)
+    return { ...shape, fill: color, fillOpacity: opacity }
+  return {
+    ...shape,
+    fill: 'none',
+    stroke: color,
+    strokeOpacity: opacity,
+    strokeWidth: width,
+    strokeLinecap: 'round',
+    strokeLinejoin: 'round',
+  } as const
+}
 
 export function boxAround(pieces: Piece[]): Box {
   const box = {
@@ -50,15 +55,18 @@ export function boxAround(pieces: Piece[]): Box {
     right: -Infinity,
     bottom: -Infinity,
   }
-  for (const { path, width = 0 } of pieces) {
-    const points = curvesOf(path)
-      .flat()
-      .flatMap((curve) => [curve[0], pointAt(curve, 0.5), curve[3]])
-    for (const [x, y] of points) {
-      box.left = Math.min(box.left, x - width / 2)
-      box.top = Math.min(box.top, y - width / 2)
-      box.right = Math.max(box.right, x + width / 2)
-      box.bottom = Math.max(box.bottom, y + width / 2)
+  for (const { path, width = 0, isDetail } of pieces) {
+    if (isDetail) continue
+    const include = (point: Point) => {
+      box.left = Math.min(box.left, point[0] - width / 2)
+      box.top = Math.min(box.top, point[1] - width / 2)
+      box.right = Math.max(box.right, point[0] + width / 2)
+      box.bottom = Math.max(box.bottom, point[1] + width / 2)
+    }
+    for (const curve of curvesOf(path).flat()) {
+      include(curve[0])
+      include(pointAt(curve, 0.5))
+      include(curve[3])
     }
   }
   return box

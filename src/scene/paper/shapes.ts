@@ -5,12 +5,11 @@ import {
   pointAt,
   pointBeside,
   print,
-  step,
 } from './path'
 
 const CIRCLE =
   'M0 -100C55 -100 100 -55 100 0C100 55 55 100 0 100C-55 100 -100 55 -100 0C-100 -55 -55 -100 0 -100'
-const TAPER_STEPS = 10
+const TAPER_STEPS = 8
 
 export const DROP =
   'M0 -6C2 -2.5 4 -0.5 4 2C4 7 -4 7 -4 2C-4 -0.5 -2 -2.5 0 -6Z'
@@ -26,11 +25,14 @@ export type Spot = readonly [
 /** One path with a copy of the shape at each spot. */
 export const stamp = (shape: string, ...spots: Spot[]) =>
   spots
-    .map(([x, y, scale = 1, angle = 0]) =>
-      movePath(shape, ([across, down]) =>
-        step(step([x, y], angle + 90, across * scale), angle, -down * scale),
-      ),
-    )
+    .map(([x, y, scale = 1, angle = 0]) => {
+      const cos = Math.cos((angle * Math.PI) / 180) * scale
+      const sin = Math.sin((angle * Math.PI) / 180) * scale
+      return movePath(shape, ([u, v]) => [
+        x + u * cos - v * sin,
+        y + u * sin + v * cos,
+      ])
+    })
     .join('')
 
 /** Copies of the shape in a row that is centred on x = 0. */

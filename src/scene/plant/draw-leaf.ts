@@ -8,8 +8,15 @@ import {
 } from '../paper/path'
 import { cut, type Piece } from '../paper/piece'
 import { DROP, stamp } from '../paper/shapes'
-import type { Leaf } from './parts'
+import { hasStalk, type Leaf } from './parts'
 
+export type Light = keyof typeof EDGES
+
+/** By day a leaf casts a shadow. By night its edge catches the lamp. */
+const EDGES = {
+  day: { color: '#12301F', opacity: 0.16, shift: [0.7, 1.3] },
+  lamp: { color: '#FFE3A0', opacity: 0.85, shift: [0.8, -0.6] },
+} as const
 const SHAPE_LENGTH = 100
 const WATER = '#BFE6FB'
 
@@ -48,19 +55,26 @@ export function drawBlade(leaf: Leaf): [whole: Piece, darkHalf: Piece] {
   const place = placer(leaf)
   return [
     cut(bendPath(shape.blade, place), tone.light),
-    cut(bendPath(shape.darkHalf, place), tone.dark),
+    { ...cut(bendPath(shape.darkHalf, place), tone.dark), isDetail: true },
   ]
 }
+
+export const drawEdge = ({ path }: Piece, light: Light): Piece => ({
+  path,
+  ...EDGES[light],
+  isDetail: true,
+})
 
 export const drawMarkings = (leaf: Leaf): Piece[] =>
   (leaf.shape.markings?.(leaf.tone) ?? []).map((piece) => ({
     ...piece,
+    isDetail: true,
     path: bendPath(piece.path, placer(leaf)),
     width: piece.width && (piece.width * leaf.length) / SHAPE_LENGTH,
   }))
 
 export function drawDroplet(leaf: Leaf): Piece[] {
-  const [x, y] = placer(leaf)([1, -52])
+  const [x, y] = placer(leaf)([1, -46])
   return [
     cut(stamp(DROP, [x, y, 0.75]), WATER),
     cut(stamp(DROP, [x - 0.9, y + 1, 0.28]), '#FFFFFF'),
@@ -70,12 +84,11 @@ export function drawDroplet(leaf: Leaf): Piece[] {
 /** The same leaf on the same foot, dipping. */
 export function wilt(leaf: Leaf): Leaf {
   const { reach, angle, bend } = leaf
-  const hasStalk = reach[0] !== 0 || reach[1] !== 0
   const toHanging = sideOf(leaf) * Math.max(180 - Math.abs(angle + bend), 0)
   return {
     ...leaf,
     reach: [reach[0], reach[1] * 0.88],
-    angle: angle + toHanging * (hasStalk ? 0.3 : 0.02),
+    angle: angle + toHanging * (hasStalk(leaf) ? 0.3 : 0.02),
     bend: bend + toHanging * 0.26,
   }
 }

@@ -1,17 +1,18 @@
 import type { SpeciesId, Stage } from '@/care/vocabulary'
 import { hasReached, laterOf } from '../layers'
-import { cut, type Piece, strip } from '../paper/piece'
-import { stamp } from '../paper/shapes'
+import { type Piece, strip } from '../paper/piece'
 import { SPECIES_ART } from '../species'
 import {
   drawBlade,
   drawDroplet,
+  drawEdge,
   drawMarkings,
+  type Light,
   stalkOf,
   wilt,
 } from './draw-leaf'
-import { type Leaf, type Part, SEATED, type SpeciesArt } from './parts'
-import { yellowed } from './tones'
+import { hasStalk, type Leaf, type Part, type SpeciesArt } from './parts'
+import { dulled, inLamplight, yellowed } from './tones'
 import { drawPot, drawSoil, glass } from './vessels'
 
 export interface PlantLook {
@@ -19,8 +20,8 @@ export interface PlantLook {
   stage: Stage
   wateredToday?: boolean
   needsAttention?: boolean
-  /** Leaves out the shadows under leaves, which a small picture can't show. */
-  flat?: boolean
+  /** Absent in a picture too small to show light and shadow. */
+  light?: Light
 }
 
 /** A piece, and the stage whose layer it belongs to. */
@@ -54,15 +55,16 @@ export function drawPlant(look: PlantLook): PlantPiece[] {
   ]
 }
 
-/** How a leaf of the table looks at the plant's age and in its health. */
+/** How a leaf of the table looks at the plant's age, health and hour. */
 function pose(leaf: Leaf, art: SpeciesArt, look: PlantLook): Leaf {
   const isFurled = look.stage === 'sprouting' && leaf.from === 'sprouting'
-  const aged = isFurled ? { ...leaf, shape: art.furled } : leaf
-  if (!look.needsAttention) return aged
+  const shape = isFurled ? art.furled : leaf.shape
+  const tone = look.light === 'lamp' ? inLamplight(leaf.tone) : leaf.tone
+  if (!look.needsAttention) return { ...leaf, shape, tone }
 
   const oldest = look.stage === 'rooting' ? 'rooting' : 'sprouting'
   const yellows = leaf === art.upright.findLast(({ from }) => from === oldest)
-  return wilt(yellows ? { ...aged, tone: yellowed } : aged)
+  return wilt({ ...leaf, shape, tone: yellows ? yellowed : dulled(tone) })
 }
 
 function drawLeaf(leaf: Leaf, { stalk }: SpeciesArt, look: PlantLook) {
@@ -70,20 +72,15 @@ function drawLeaf(leaf: Leaf, { stalk }: SpeciesArt, look: PlantLook) {
   const [blade, darkHalf] = drawBlade(leaf)
   const pieces: PlantPiece[] = []
 
-  if (leaf.reach !== SEATED) {
+  if (hasStalk(leaf)) {
     pieces.push({ ...strip(stalkOf(leaf), stalk.color, stalk.width), from })
   }
-  if (!look.flat) {
-    pieces.push({
-      ...cut(stamp(blade.path, [0.7, 1.4]), '#12301F', 0.16),
-      from,
-    })
-  }
+  if (look.light) pieces.push({ ...drawEdge(blade, look.light), from })
   pieces.push(...since(from, [blade, darkHalf]))
   if (hasReached(look.stage, 'established')) {
     pieces.push(...since(laterOf(from, 'established'), drawMarkings(leaf)))
   }
-  if (look.wateredToday && from !== 'mature') {
+  if (look.wateredToday && from === 'sprouting') {
     pieces.push(...since(from, drawDroplet(leaf)))
   }
   return pieces

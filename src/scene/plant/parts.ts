@@ -1,6 +1,6 @@
 import type { Stage } from '@/care/vocabulary'
 import type { Point } from '../paper/path'
-import { type Piece, strip } from '../paper/piece'
+import type { Piece } from '../paper/piece'
 import { bothSides } from '../paper/shapes'
 import type { Tone } from './tones'
 
@@ -43,6 +43,8 @@ export type Part = Leaf | ReturnType<typeof stem>
 /** The reach of a leaf that has no stalk. */
 export const SEATED: Point = [0, 0]
 
+export const hasStalk = ({ reach: [x, y] }: Leaf) => x !== 0 || y !== 0
+
 export const evenLeaf = (
   half: string,
   markings?: LeafShape['markings'],
@@ -74,9 +76,8 @@ export const leaf = (
 })
 
 /** A row of a placement table for a vine, a runner or a support. */
-export const stem = (
-  from: Stage,
-  path: string,
-  color: string,
-  width: number,
-) => ({ kind: 'stem' as const, from, piece: strip(path, color, width) })
+export const stem = (from: Stage, piece: Piece) => ({
+  kind: 'stem' as const,
+  from,
+  piece,
+})

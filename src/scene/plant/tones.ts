@@ -20,3 +20,22 @@ export const yellowed: Tone = {
   dark: '#D5A840',
   vein: '#B5842F',
 }
+
+export const inLamplight = (tone: Tone) => tint(tone, '#F2F07A', 0.15)
+export const dulled = (tone: Tone) => tint(tone, '#A39A72', 0.3)
+
+const tint = ({ light, dark, vein }: Tone, color: string, share: number) => ({
+  light: blend(light, color, share),
+  dark: blend(dark, color, share),
+  vein: blend(vein, color, share),
+})
+
+function blend(from: string, to: string, share: number) {
+  const channels = [1, 3, 5].map((start) => {
+    const of = (hex: string) => Number.parseInt(hex.slice(start, start + 2), 16)
+    return Math.round(of(from) + (of(to) - of(from)) * share)
+      .toString(16)
+      .padStart(2, '0')
+  })
+  return `#${channels.join('')}`
+}

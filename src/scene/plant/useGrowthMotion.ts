@@ -21,6 +21,8 @@ interface Growth {
 /** Lets a closing modal get out of the way first. */
 const WAIT_MS = 350
 const GROW_MS = 1200
+/** Progress can wait at 100 for days, and the new stage must still show. */
+const ALMOST_GROWN = 0.85
 const STRETCH = 0.045
 
 /**
@@ -71,7 +73,8 @@ export function useGrowthMotion({
       ],
     })),
     comingStyle: useAnimatedStyle(() => ({
-      opacity: Math.min(Math.max(shownGrowth.get() - stagesDone, 0), 1),
+      opacity:
+        Math.min(Math.max(shownGrowth.get() - stagesDone, 0), 1) * ALMOST_GROWN,
     })),
     sparkleStyle: useAnimatedStyle(() => ({
       opacity: Math.max(cheer.get(), 0),

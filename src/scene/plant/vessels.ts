@@ -1,5 +1,5 @@
 import { cut, type Piece, strip } from '../paper/piece'
-import { arch, DROP, dots, oval, stamp } from '../paper/shapes'
+import { DROP, dots, oval, stamp } from '../paper/shapes'
 import type { Pot } from './parts'
 
 /** How far below the soil's surface every vessel meets the sill. */
@@ -15,7 +15,7 @@ const SHADOW = '#4A2F16'
 const GLASS = 'M-32 -6L-28.5 54Q-28 62 -20 62L20 62Q28 62 28.5 54L32 -6'
 const SOIL =
   'M-29 4Q-20 1 -12 2Q0 -1 12 2Q21 1 29 4L26.2 51Q26 57 20 57L-20 57Q-26 57 -26.2 51Z'
-const POT_WINDOW = arch(18, 17, 53)
+const POT_WINDOW = oval(0, 36, 18.5)
 // biome-ignore format: a table
 const GRIT = dots(
   [-23, 10, 1.3], [-13, 7, 0.8], [20, 9, 1.5], [24, 22, 0.9], [-24, 30, 1], [-12, 36, 1.3],
@@ -41,7 +41,7 @@ export const drawSoil = (watered: boolean): Piece[] => [
 export const glass: Vessel = {
   far: [
     cut(oval(3, FOOT, 35, 3), SHADOW, 0.2),
-    cut(`${GLASS}C24 -10 -24 -10 -32 -6`, '#D3EAE8', 0.85),
+    cut(`${GLASS}C24 -10 -24 -10 -32 -6`, '#C3E2E2', 0.9),
     strip('M32 -6C24 -10 -24 -10 -32 -6', '#FFFFFF', 1.2, 0.9),
   ],
   near: [

@@ -1,11 +1,10 @@
-import { memo } from 'react'
+import { memo, useId } from 'react'
+import { Defs, Path, RadialGradient, Stop } from 'react-native-svg'
 import type { Camera } from '../framing'
 import { Pieces } from '../paper/Pieces'
-import { cut } from '../paper/piece'
 import { Sheet } from '../paper/Sheet'
 import { slab } from '../paper/shapes'
 import { BULB, drawLamp, wateringCan } from './furnishings'
-import { Glow } from './Glow'
 import { drawWindow, PANE_SHAPE, ROOM } from './window'
 
 interface Props {
@@ -14,8 +13,9 @@ interface Props {
   wateredToday: boolean
 }
 
-export const wallColor = (isDaylight: boolean) =>
-  isDaylight ? '#D6E2C8' : '#36443F'
+/** From beside the lamp to the far corner. */
+const DAY_WALL = ['#DFE9D2', '#DAE5CC', '#D0DEC2']
+const NIGHT_WALL = ['#A8935A', '#566049', '#2F403E']
 
 /** Lies over the sky, which shows through the hole in its wall. */
 export const Room = memo(function Room({
@@ -23,18 +23,27 @@ export const Room = memo(function Room({
   isDaylight,
   wateredToday,
 }: Props) {
+  const id = useId()
   const { right, top, bottom } = camera.box
-  const wall = cut(slab(right, top, bottom) + PANE_SHAPE, wallColor(isDaylight))
+  const [near, between, far] = isDaylight ? DAY_WALL : NIGHT_WALL
   return (
     <Sheet {...camera}>
-      <Pieces pieces={[wall, ...drawWindow(isDaylight, ROOM.right)]} />
-      {!isDaylight && (
-        <>
-          <Glow x={14} y={-66} radius={215} />
-          <Glow {...BULB} radius={74} />
-        </>
-      )}
+      <Defs>
+        <RadialGradient
+          id={id}
+          gradientUnits="userSpaceOnUse"
+          cx={BULB.x}
+          cy={BULB.y}
+          r={340}
+        >
+          <Stop offset={0} stopColor={near} />
+          <Stop offset={0.32} stopColor={between} />
+          <Stop offset={1} stopColor={far} />
+        </RadialGradient>
+      </Defs>
+      <Path d={slab(right, top, bottom) + PANE_SHAPE} fill={`url(#${id})`} />
       <Pieces pieces={drawLamp(!isDaylight)} />
+      <Pieces pieces={drawWindow(isDaylight, ROOM.right)} />
       {wateredToday && <Pieces pieces={wateringCan} />}
     </Sheet>
   )

@@ -1,11 +1,11 @@
 import { type Box, cut, type Piece, strip } from '../paper/piece'
-import { arch, bothSides, slab } from '../paper/shapes'
+import { arch, slab } from '../paper/shapes'
 
 /** In the room, 0 0 is the spot on the sill where the plant stands. */
-export const PANE: Box = { left: -116, top: -284, right: 116, bottom: -10 }
+export const PANE: Box = { left: -116, top: -310, right: 116, bottom: -10 }
 export const PANE_SHAPE = arch(PANE.right, PANE.top, PANE.bottom)
-/** The window and its sill, down to the brackets. */
-export const ROOM: Box = { left: -176, top: -296, right: 176, bottom: 32 }
+/** The window and its sill. */
+export const ROOM: Box = { left: -190, top: -322, right: 190, bottom: 22 }
 
 const DAY = {
   frame: '#FCFBF3',
@@ -15,8 +15,8 @@ const DAY = {
   grain: '#C29F6F',
 }
 const NIGHT = {
-  frame: '#B9B39B',
-  reveal: '#7E8172',
+  frame: '#E3D3A8',
+  reveal: '#A8996F',
   top: '#D9B27C',
   edge: '#B48D5E',
   grain: '#94714A',
@@ -28,14 +28,10 @@ export function drawWindow(isDaylight: boolean, half: number): Piece[] {
   const around = (by: number) =>
     arch(PANE.right + by, PANE.top - by, PANE.bottom)
   return [
-    strip(around(7), '#22331F', 10, 0.09),
+    strip(around(7), '#22331F', 10, 0.12),
     strip(around(0), wood.reveal, 5),
     strip(around(5), wood.frame, 9),
-    cut(slab(half - 5, 12, 21, 3), '#22331F', 0.12),
-    cut(
-      bothSides('M104 14L104 25Q104 31 111 31Q118 31 118 25L118 14Z'),
-      wood.grain,
-    ),
+    cut(slab(half - 14, 12, 22, 4), wood.grain),
     cut(slab(half, 4, 16, 3), wood.edge),
     cut(`M${10 - half} -7L${-half} 6L${half} 6L${half - 10} -7Z`, wood.top),
     strip(

@@ -1,8 +1,29 @@
 import type { Sky, WeatherCondition } from '@/care/vocabulary'
 import type { Point } from '../paper/path'
 import { cut, type Piece, strip } from '../paper/piece'
-import { DROP, dots, oval, SPARKLE, type Spot, stamp } from '../paper/shapes'
+import {
+  DROP,
+  dots,
+  mirror,
+  oval,
+  SPARKLE,
+  type Spot,
+  stamp,
+} from '../paper/shapes'
+import { PANE } from '../room/window'
 import { paletteOf } from './palettes'
+import {
+  BLOWN_LEAF,
+  BOLT,
+  CLOUD,
+  CLOUD_BANK,
+  CRESCENT,
+  DRIFT,
+  GUST,
+  RAIN_SLANT,
+  shower,
+  TILE,
+} from './shapes'
 
 /**
  * A `pass` travels `by` and starts over, a `sway` goes there and back, and a
@@ -20,34 +41,6 @@ export interface WeatherLayer {
   motion?: Motion
 }
 
-const CLOUD =
-  'M-32 0C-44 0 -44 -16 -30 -16C-30 -28 -16 -31 -10 -25C-4 -41 21 -38 21 -20C29 -24 36 -19 35 -13C45 -12 44 0 34 0Z'
-const CRESCENT = 'M2 -18C-22 -18 -24 16 0 18C8 18 14 14 17 8C0 14 -10 -6 2 -18Z'
-const BOLT = 'M2 0L-12 32L-2 31L-9 62L15 22L4 23L15 0Z'
-const GUST =
-  'M-44 0C-24 -6 -4 4 16 -1C32 -5 30 -21 19 -20C11 -19 11 -10 18 -10M-30 8C-10 6 4 12 34 6'
-const BLOWN_LEAF = 'M-9 0Q0 -9 10 0Q0 8 -9 0'
-const DRIFT =
-  'M-116 -40C-96 -42 -84 -24 -52 -24C-10 -22 40 -20 68 -26C88 -30 98 -40 116 -38L116 -10L-116 -10Z'
-
-/** Rain and snow repeat this square, so a loop ends as it began. */
-const TILE = 96
-// biome-ignore format: a table
-const SCATTER: Spot[] = [[8, 10, 1], [52, 2, 0.7], [78, 30, 1.1], [32, 40, 0.8], [60, 62, 0.9], [12, 72, 0.65], [88, 82, 0.75]]
-const RAIN_SLANT = -24
-
-const shower = (shape: string, slant: number) =>
-  [-4, -3, -2, -1]
-    .flatMap((down) =>
-      [-2, -1, 0].map((across) =>
-        stamp(stamp(shape, ...SCATTER), [
-          (across + 0.5) * TILE + (down + 2.5) * slant,
-          down * TILE,
-        ]),
-      ),
-    )
-    .join('')
-
 const sway = (by: Point, seconds: number): Motion => ({
   kind: 'sway',
   by,
@@ -63,24 +56,24 @@ const sun: WeatherLayer[] = [
   {
     name: 'halo',
     pieces: [36, 27].map((radius) =>
-      cut(oval(-62, -204, radius), '#FFF6CF', 0.4),
+      cut(oval(-58, -240, radius), '#FFF6CF', 0.4),
     ),
     motion: twinkle(7),
   },
-  { name: 'sun', pieces: [cut(oval(-62, -204, 19), '#FFDD75')] },
+  { name: 'sun', pieces: [cut(oval(-58, -240, 19), '#FFDD75')] },
 ]
 
 const moon: WeatherLayer = {
   name: 'moon',
-  pieces: [cut(stamp(CRESCENT, [-64, -208, 0.95]), '#FBF0C8')],
+  pieces: [cut(stamp(CRESCENT, [-58, -246, 0.95]), '#FBF0C8')],
 }
 
 // biome-ignore format: a table
 const stars: WeatherLayer = {
   name: 'stars',
   pieces: [
-    cut(stamp(SPARKLE, [72, -214, 0.9], [-20, -238, 0.6], [98, -160, 0.6], [-96, -150, 0.7], [30, -258, 0.7], [40, -180, 0.5]), '#FFF6D6'),
-    cut(dots([-98, -192], [-40, -168, 1.2], [-46, -256], [12, -212, 1.3], [52, -236], [96, -196, 1.2], [74, -138], [-72, -128], [-6, -268]), '#DDE5FF'),
+    cut(stamp(SPARKLE, [70, -246, 0.9], [-20, -238, 0.6], [98, -160, 0.6], [-96, -150, 0.7], [22, -284, 0.7], [40, -180, 0.5]), '#FFF6D6'),
+    cut(dots([-98, -192], [-40, -168, 1.2], [-36, -284], [12, -212, 1.3], [52, -236], [96, -196, 1.2], [74, -138], [-72, -128], [-6, -268]), '#DDE5FF'),
   ],
   motion: twinkle(5),
 }
@@ -97,30 +90,22 @@ const cloud = (
   motion: sway([by, 0], 26),
 })
 
-const overcast = (color: string) => [
-  cloud(
-    'far',
-    color,
-    0.55,
-    14,
-    [-92, -196, 1.1],
-    [-8, -216, 1.3],
-    [84, -192, 1],
-  ),
-  cloud(
-    'near',
-    color,
-    1,
-    -12,
-    [-58, -214, 1.3],
-    [8, -240, 1.4],
-    [72, -208, 1.35],
-  ),
+const overcast = (color: string): WeatherLayer[] => [
+  {
+    name: 'far',
+    pieces: [cut(stamp(mirror(CLOUD_BANK), [0, -18]), color, 0.5)],
+    motion: sway([14, 0], 20),
+  },
+  {
+    name: 'near',
+    pieces: [cut(stamp(CLOUD_BANK, [0, -34]), color)],
+    motion: sway([-12, 0], 20),
+  },
 ]
 
 const rain = (seconds: number): WeatherLayer => ({
   name: 'rain',
-  pieces: [strip(shower('M0 0L-3.5 14', RAIN_SLANT), '#EAF4FD', 1.4, 0.6)],
+  pieces: [strip(shower('M0 0L-3.5 14', RAIN_SLANT), '#EAF4FD', 1.7, 0.8)],
   motion: { kind: 'pass', by: [RAIN_SLANT, TILE], seconds },
 })
 
@@ -128,6 +113,25 @@ const rain = (seconds: number): WeatherLayer => ({
 const dropsOnPane: WeatherLayer = {
   name: 'drops',
   pieces: [cut(stamp(DROP, [-98, -160, 0.8], [-76, -112, 0.6], [-102, -84, 0.7], [-44, -178, 0.55], [48, -166, 0.6], [102, -136, 0.8], [82, -92, 0.65]), '#F2F9FF', 0.65)],
+}
+
+// biome-ignore format: a table
+const GUSTS = stamp(GUST, [-76, -192], [44, -226, 1.05], [72, -128, 0.7], [-84, -106, 0.6])
+
+const gusts = (opacity: number): WeatherLayer => ({
+  name: 'gusts',
+  pieces: [strip(GUSTS, '#FFFFFF', 2.2, opacity)],
+  motion: sway([18, -2], 4),
+})
+
+// biome-ignore format: a table
+const LEAVES = stamp(BLOWN_LEAF, [-24, -226, 0.9, -30], [92, -180, 0.85, 30], [-96, -148, 0.7, 20])
+const PANE_WIDTH = PANE.right - PANE.left
+
+const blownLeaves: WeatherLayer = {
+  name: 'leaves',
+  pieces: [cut(stamp(LEAVES, [0, 0], [-PANE_WIDTH, 0]), '#E0A04C')],
+  motion: { kind: 'pass', by: [PANE_WIDTH, 0], seconds: 6 },
 }
 
 const WEATHER: Record<
@@ -142,55 +146,21 @@ const WEATHER: Record<
       color,
       0.55,
       -22,
-      [14, -236, 0.9],
+      [-4, -268, 0.8],
       [-74, -128, 0.7],
       [98, -140, 0.75],
     ),
-    cloud('near', color, 0.95, 26, [-78, -178, 1], [60, -192, 1.15]),
+    cloud('near', color, 0.95, 26, [-88, -196, 0.95], [54, -222, 1.15]),
   ],
   rain: (color) => [rain(1.1), ...overcast(color), dropsOnPane],
   wind: (color, isDaylight) => [
     ...(isDaylight ? [] : [moon]),
-    cloud('far', color, 0.7, 40, [20, -232, 0.75]),
-    {
-      name: 'gusts',
-      pieces: [
-        strip(
-          stamp(
-            GUST,
-            [-76, -168],
-            [52, -198, 1.05],
-            [66, -118, 0.8],
-            [-84, -106, 0.6],
-          ),
-          '#FFFFFF',
-          2.2,
-          isDaylight ? 0.95 : 0.55,
-        ),
-      ],
-      motion: sway([18, -2], 4),
-    },
-    {
-      name: 'leaves',
-      pieces: [
-        cut(
-          stamp(
-            BLOWN_LEAF,
-            [-34, -214, 0.9, -30],
-            [92, -170, 0.85, 30],
-            [-96, -138, 0.7, 20],
-            [-266, -214, 0.9, -30],
-            [-140, -170, 0.85, 30],
-            [-328, -138, 0.7, 20],
-          ),
-          '#E0A04C',
-        ),
-      ],
-      motion: { kind: 'pass', by: [232, 0], seconds: 6 },
-    },
+    cloud('far', color, 0.7, 40, [6, -264, 0.7]),
+    gusts(isDaylight ? 0.95 : 0.55),
+    blownLeaves,
   ],
   snow: (color) => [
-    cloud('far', color, 0.6, 16, [-60, -214, 1.1], [58, -222, 1.2]),
+    cloud('far', color, 0.6, 16, [-62, -218, 0.95], [40, -248, 1.05]),
     {
       name: 'flakes',
       pieces: [cut(shower(oval(0, 0, 3.2), 0), '#FFFFFF', 0.95)],
@@ -206,13 +176,11 @@ const WEATHER: Record<
   ],
   storm: (color) => [
     rain(0.7),
+    ...overcast(color),
     {
       name: 'bolt',
-      pieces: [
-        cut(stamp(BOLT, [-80, -216, 1, 6], [86, -210, 0.7, -8]), '#FFE07A'),
-      ],
+      pieces: [cut(stamp(BOLT, [-76, -240, 1.1, 6]), '#FFE07A')],
     },
-    ...overcast(color),
     dropsOnPane,
   ],
 }

@@ -1,7 +1,7 @@
 import { cut, strip } from '../paper/piece'
 import { bothSides, dots, on } from '../paper/shapes'
-import { evenLeaf, leaf, SEATED, type SpeciesArt, stem } from '../plant/parts'
-import type { Tone } from '../plant/tones'
+import { evenLeaf, leaf, type SpeciesArt, stem } from '../plant/parts'
+import { fresh, type Tone } from '../plant/tones'
 
 const dusk: Tone = { light: '#2F6B4C', dark: '#23553E', vein: '#5F9C78' }
 const jade: Tone = { light: '#468D5C', dark: '#34754C', vein: '#8AC496' }
@@ -19,13 +19,13 @@ const heart = evenLeaf(
   ],
 )
 
-const furled = evenLeaf('M0 4C12 2 16 -12 13 -28C10 -48 2 -62 0 -86Z')
+const furled = evenLeaf('M0 0C3 9 20 10 21 -10C22 -34 4 -52 0 -88Z')
 
-const HOOP = 'M-14 8L-16 -30C-86 -52 -84 -172 0 -172C84 -172 86 -52 16 -30L14 8'
-const LEFT =
-  'M-8 8C-10 -30 -50 -34 -54 -66C-56 -84 -74 -96 -64 -120C-56 -136 -52 -164 -28 -166C-16 -168 -8 -178 4 -174'
-const RIGHT =
-  'M8 8C14 -34 42 -34 56 -62C68 -80 58 -98 65 -116C68 -134 48 -144 42 -160'
+const HOOP = 'M-14 8L-16 -22C-84 -40 -84 -154 0 -154C84 -154 84 -40 16 -22L14 8'
+const LOWER_LEFT = 'M-8 8C-10 -26 -50 -28 -54 -58C-56 -74 -72 -84 -63 -106'
+const LOWER_RIGHT = 'M8 8C14 -28 42 -28 56 -54'
+const LEFT = `${LOWER_LEFT}C-55 -122 -52 -146 -28 -148C-16 -150 -8 -160 4 -156`
+const RIGHT = `${LOWER_RIGHT}C68 -70 57 -86 63 -102C66 -120 48 -128 42 -143`
 const STRAY = 'M-12 -4C-30 -18 -50 -6 -52 14C-53 26 -60 32 -62 38'
 
 export const heartleafPhilodendron: SpeciesArt = {
@@ -34,31 +34,32 @@ export const heartleafPhilodendron: SpeciesArt = {
   stalk: { color: WIRE, width: 1.7 },
   // biome-ignore format: a table
   upright: [
-    stem('mature', HOOP, '#C99C5C', 3.6),
-    stem('mature', LEFT + RIGHT, WIRE, 1.9),
-    leaf('mature',      heart,  jade,   on(LEFT, 0.9),   [-10, 0],  -122, 36, -20),
-    leaf('mature',      heart,  dusk,   on(LEFT, 1.65),  [-8, -2],  -128, 36, -20),
-    leaf('mature',      heart,  jade,   on(LEFT, 2.15),  [9, 0],    150,  27, 14),
-    leaf('mature',      heart,  jade,   on(LEFT, 2.45),  [-10, -5], -98,  32, -26),
-    leaf('mature',      heart,  dusk,   on(LEFT, 3),     [-3, -7],  -42,  28, -18),
-    leaf('mature',      heart,  jade,   on(LEFT, 3.5),   [1, 11],   174,  25, 10),
-    leaf('mature',      heart,  bronze, on(LEFT, 4),     [5, -3],   62,   22, 20),
-    leaf('mature',      heart,  dusk,   on(RIGHT, 1),    [10, 0],   128,  37, 20),
-    leaf('mature',      heart,  jade,   on(RIGHT, 1.7),  [10, -3],  116,  35, 24),
-    leaf('mature',      heart,  dusk,   on(RIGHT, 2.2),  [-12, 2],  -146, 26, -14),
-    leaf('mature',      heart,  dusk,   on(RIGHT, 2.5),  [11, -5],  84,   29, 26),
-    leaf('mature',      heart,  bronze, on(RIGHT, 3),    [3, -5],   44,   22, 18),
-    leaf('established', heart,  dusk,   [-8, 8],         [-32, -32], -104, 35, -24),
-    leaf('established', heart,  jade,   [8, 8],          [32, -30], 108,  35, 24),
-    leaf('sprouting',   heart,  jade,   [0, 8],          [2, -72],  6,    36, 14),
-    leaf('sprouting',   heart,  dusk,   [4, 8],          [17, -52], 52,   33, 18),
-    leaf('sprouting',   heart,  jade,   [-4, 8],         [-17, -54], -50, 33, -18),
-    leaf('leafing',     heart,  bronze, [1, 8],          [2, -32],  12,   23, 12),
-    leaf('rooting',     furled, bronze, [-2, 4],         SEATED,    -12,  30, -22),
+    stem('established', strip(HOOP, '#C99C5C', 3.6)),
+    stem('established', strip(LOWER_LEFT + LOWER_RIGHT, WIRE, 1.9)),
+    stem('mature', strip(LEFT + RIGHT, WIRE, 1.9)),
+    leaf('established', heart,  jade,   on(LEFT, 1),    [-12, 2],   -128, 38, -20),
+    leaf('mature',      heart,  dusk,   on(LEFT, 1.7),  [-10, -2],  -122, 38, -20),
+    leaf('established', heart,  jade,   on(LEFT, 2),    [12, -5],   128,  29, 20),
+    leaf('mature',      heart,  jade,   on(LEFT, 2.45), [-10, -6],  -92,  35, -26),
+    leaf('mature',      heart,  dusk,   on(LEFT, 3),    [-3, -6],   -48,  31, -18),
+    leaf('mature',      heart,  jade,   on(LEFT, 3.5),  [1, 14],    174,  30, 10),
+    leaf('mature',      heart,  bronze, on(LEFT, 4),    [4, -3],    62,   24, 20),
+    leaf('established', heart,  dusk,   on(RIGHT, 1),   [12, 0],    128,  39, 20),
+    leaf('mature',      heart,  jade,   on(RIGHT, 1.7), [12, -4],   116,  38, 24),
+    leaf('mature',      heart,  jade,   on(RIGHT, 2.3), [-17, 2],   -146, 30, -14),
+    leaf('mature',      heart,  dusk,   on(RIGHT, 2.5), [11, -5],   84,   32, 26),
+    leaf('mature',      heart,  bronze, on(RIGHT, 3),   [3, -5],    44,   24, 18),
+    leaf('established', heart,  dusk,   [-8, 8],        [-32, -32], -104, 35, -24),
+    leaf('established', heart,  jade,   [8, 8],         [32, -30],  108,  35, 24),
+    leaf('sprouting',   heart,  jade,   [0, 8],         [-5, -74],  -14,  35, -16),
+    leaf('sprouting',   heart,  dusk,   [4, 8],         [20, -60],  72,   33, 24),
+    leaf('sprouting',   heart,  jade,   [-4, 8],        [-21, -48], -82,  32, -24),
+    leaf('leafing',     heart,  bronze, [1, 8],         [6, -34],   30,   21, 12),
+    leaf('rooting',     furled, fresh,  [-2, 8],        [-1, -19],  -20,  24, -26),
   ],
   // biome-ignore format: a table
   trailing: [
-    stem('mature', STRAY, WIRE, 1.9),
+    stem('mature', strip(STRAY, WIRE, 1.9)),
     leaf('mature', heart, jade,   on(STRAY, 0.2), [-1, -4], -152, 29, -14),
     leaf('mature', heart, dusk,   on(STRAY, 0.9), [-7, 0],  -118, 26, -22),
     leaf('mature', heart, bronze, on(STRAY, 2),   [0, 2],   -166, 18, -10),

@@ -1,6 +1,13 @@
 import { cut, strip } from '../paper/piece'
 import { bothSides, dots, oval, stamp, taper } from '../paper/shapes'
-import { evenLeaf, leaf, SEATED, type SpeciesArt, stem } from '../plant/parts'
+import {
+  evenLeaf,
+  type LeafShape,
+  leaf,
+  SEATED,
+  type SpeciesArt,
+  stem,
+} from '../plant/parts'
 import { deep, fresh, lit, mid } from '../plant/tones'
 
 const MIDRIB = 'M-1.5 0L0 -96L1.5 0Z'
@@ -61,7 +68,15 @@ const whole = evenLeaf(
   ],
 )
 
-const furled = evenLeaf('M0 4C9 0 13 -18 10 -34C8 -50 3 -62 0 -74Z')
+const furled: LeafShape = {
+  blade:
+    'M0 4C12 0 16 -20 13 -40C10 -58 4 -68 0 -82C-4 -66 -12 -52 -13 -34C-14 -16 -10 0 0 4',
+  darkHalf:
+    'M0 4C10 1 14 -12 14 -26Q4 -8 -7 -2Q-4 3 0 4M-13 -22Q4 -32 11 -50L8 -60Q0 -44 -13 -36Z',
+}
+
+const AERIAL_ROOT =
+  'M-13 -3C-20 -18 -42 -16 -46 2C-48 14 -44 20 -48 30C-51 37 -55 40 -52 48'
 
 export const monstera: SpeciesArt = {
   backdrop: '#F6DFCE',
@@ -69,42 +84,35 @@ export const monstera: SpeciesArt = {
   stalk: { color: '#6C9F4B', width: 3.2 },
   // biome-ignore format: a table
   upright: [
-    leaf('mature',      split,   deep,  [-6, 8],  [-52, -112], -48,  72, -16),
-    leaf('mature',      split,   deep,  [8, 8],   [62, -76],   82,   68, 26),
-    leaf('mature',      split,   mid,   [2, 8],   [22, -126],  22,   88, 12),
-    leaf('mature',      split,   mid,   [-10, 8], [-66, -56],  -102, 62, -24),
-    leaf('established', split,   deep,  [10, 8],  [40, -32],   108,  48, 22),
-    leaf('established', notched, deep,  [-12, 8], [-30, -22],  -112, 38, -20),
-    leaf('sprouting',   split,   lit,   [-1, 8],  [-7, -72],   -12,  52, -8),
-    leaf('leafing',     whole,   mid,   [3, 8],   [0, -22],    4,    26, 8),
-    leaf('sprouting',   notched, mid,   [5, 8],   [21, -54],   44,   40, 14),
-    leaf('sprouting',   notched, lit,   [-6, 8],  [-22, -44],  -54,  36, -14),
-    leaf('rooting',     furled,  fresh, [-3, 4],  SEATED,      -6,   38, -14),
+    leaf('mature',      split,   mid,   [-6, 8],  [-58, -116], -56,  66, -20),
+    leaf('mature',      split,   deep,  [8, 8],   [64, -64],   98,   64, 30),
+    leaf('established', split,   deep,  [1, 8],   [4, -106],   8,    60, 6),
+    leaf('mature',      split,   mid,   [2, 8],   [44, -124],  46,   86, 18),
+    leaf('established', split,   deep,  [-10, 8], [-54, -56],  -108, 58, -26),
+    leaf('established', split,   mid,   [10, 8],  [42, -30],   116,  48, 22),
+    leaf('sprouting',   split,   lit,   [-1, 8],  [-13, -72],  -26,  46, -8),
+    leaf('leafing',     whole,   mid,   [3, 8],   [4, -27],    22,   22, 8),
+    leaf('sprouting',   notched, lit,   [5, 8],   [22, -58],   46,   38, 14),
+    leaf('sprouting',   notched, lit,   [-6, 8],  [-21, -38],  -70,  31, -14),
+    leaf('rooting',     furled,  fresh, [-3, 4],  SEATED,      -4,   46, -18),
   ],
-  trailing: [
-    stem(
-      'mature',
-      'M14 -4C26 -22 46 -12 48 12C50 34 44 46 56 56C64 63 74 58 82 62',
-      '#A47C52',
-      2.6,
-    ),
-  ],
+  trailing: [stem('mature', cut(taper(AERIAL_ROOT, 3.4), '#A47C52'))],
   roots: [
     cut(
       taper(
-        'M-3 22Q-14 26 -20 22M8 30Q16 30 22 36M-12 38Q-20 38 -23 44M3 42Q-4 46 -5 54',
-        2,
+        'M-15 28Q-21 25 -24 18M14 27Q21 24 23 16M-17 42Q-10 46 -10 53M3 42Q10 44 12 53M0 30Q-7 33 -9 40',
+        1.8,
       ),
       '#CDB58C',
     ),
     cut(
       taper(
-        'M-4 8C-16 14 -8 26 -12 36C-14 42 -18 46 -15 54M-2 8C2 20 -3 28 1 38C4 45 8 48 6 55M0 8C14 12 8 24 13 33C17 40 20 44 17 52',
-        5,
+        'M-3 13C-14 18 -18 28 -16 36C-15 44 -22 46 -20 54M-3 13C4 22 -3 28 1 37C5 45 -3 48 0 56M-3 13C10 14 16 24 14 32C12 40 23 42 20 53',
+        4.8,
       ),
       '#F3E5C3',
     ),
-    strip('M-11 8L7 6', '#7FA653', 7),
+    strip('M-3 3L-3 12', '#93C268', 7),
   ],
   pot: {
     glaze: '#FBF4E6',
@@ -114,7 +122,9 @@ export const monstera: SpeciesArt = {
     shade: 'M40 -5L39 44Q38 62 22 62L14 62Q28 58 29 42L30 0Z',
     pattern: [
       cut(
-        `${bothSides('M18 38Q30 38 39.2 33L39 44Q38 62 22 62L0 62L0 53L18 53Z')}`,
+        bothSides(
+          'M18.5 36Q30 36 39.2 32L39 44Q38 62 22 62L0 62L0 54.5C10 54.5 18.5 46 18.5 36Z',
+        ),
         '#DE9468',
       ),
       cut(

@@ -3,7 +3,7 @@ import { bothSides, taper } from '../paper/shapes'
 import { evenLeaf, leaf, SEATED, type SpeciesArt } from '../plant/parts'
 import { deep, fresh, lit, mid, type Tone } from '../plant/tones'
 
-const white: Tone = { light: '#FFFFFF', dark: '#EBF0DC', vein: '#EBC95A' }
+const white: Tone = { light: '#FFFFFF', dark: '#E6ECD0', vein: '#EBC95A' }
 
 const lance = evenLeaf(
   'M0 2C14 -6 24 -24 22 -44C20 -68 6 -82 0 -102Z',
@@ -28,25 +28,26 @@ const flower = evenLeaf(
 const furled = evenLeaf('M0 3C7 -4 9 -16 8 -28C6 -44 2 -54 0 -66Z')
 
 export const peaceLily: SpeciesArt = {
-  backdrop: '#D9D5EC',
+  backdrop: '#C6BEE3',
   furled,
   stalk: { color: '#5E9648', width: 1.9 },
   // biome-ignore format: a table
   upright: [
-    leaf('mature',      lance,  deep,  [-4, 8],  [-20, -78],  -20, 70, -24),
-    leaf('mature',      lance,  deep,  [4, 8],   [22, -74],   24,  70, 28),
-    leaf('mature',      lance,  mid,   [-8, 8],  [-44, -62],  -52, 72, -50),
-    leaf('mature',      lance,  mid,   [8, 8],   [46, -60],   54,  72, 50),
-    leaf('mature',      flower, white, [0, 8],   [6, -146],   4,   54, 22),
-    leaf('mature',      flower, white, [-6, 8],  [-52, -112], -24, 47, -22),
-    leaf('mature',      flower, white, [6, 8],   [56, -104],  28,  45, 22),
-    leaf('established', lance,  deep,  [-10, 8], [-28, -40],  -64, 64, -56),
-    leaf('established', lance,  deep,  [10, 8],  [28, -38],   66,  64, 56),
-    leaf('sprouting',   lance,  mid,   [0, 8],   [1, -58],    2,   64, 14),
-    leaf('sprouting',   lance,  lit,   [5, 8],   [13, -42],   32,  56, 32),
-    leaf('sprouting',   lance,  lit,   [-5, 8],  [-13, -38],  -34, 56, -32),
+    leaf('established', lance,  deep,  [-4, 8],  [-18, -76],  -16, 72, -24),
+    leaf('established', lance,  deep,  [4, 8],   [20, -72],   20,  70, 28),
+    leaf('mature',      lance,  mid,   [-8, 8],  [-44, -58],  -56, 74, -54),
+    leaf('mature',      lance,  mid,   [8, 8],   [46, -62],   52,  76, 54),
+    leaf('mature',      flower, white, [0, 8],   [6, -130],   4,   60, 22),
+    leaf('mature',      flower, white, [-6, 8],  [-46, -102], -26, 54, -22),
+    leaf('mature',      flower, white, [6, 8],   [46, -88],   30,  52, 22),
+    leaf('established', lance,  deep,  [-10, 8], [-28, -36],  -66, 64, -60),
+    leaf('established', lance,  deep,  [10, 8],  [28, -40],   64,  66, 56),
+    leaf('sprouting',   lance,  mid,   [0, 8],   [1, -52],    2,   64, 14),
+    leaf('sprouting',   lance,  lit,   [5, 8],   [11, -32],   28,  58, 36),
+    leaf('sprouting',   lance,  lit,   [-5, 8],  [-12, -40],  -30, 58, -36),
     leaf('leafing',     lance,  deep,  [0, 8],   [-1, -20],   -3,  46, -14),
-    leaf('rooting',     furled, fresh, [2, 4],   SEATED,      8,   42, 22),
+    leaf('rooting',     furled, lit,   [0, 4],   SEATED,      -16, 40, -36),
+    leaf('rooting',     furled, fresh, [2, 4],   SEATED,      8,   52, 26),
   ],
   // biome-ignore format: a table
   trailing: [

@@ -1,17 +1,11 @@
 import { cut, strip } from '../paper/piece'
 import { on, row, taper } from '../paper/shapes'
-import {
-  evenLeaf,
-  type LeafShape,
-  leaf,
-  SEATED,
-  type SpeciesArt,
-  stem,
-} from '../plant/parts'
+import { type LeafShape, leaf, type SpeciesArt, stem } from '../plant/parts'
 import { deep, fresh, lit, mid } from '../plant/tones'
 
 const GOLD = '#F0DE7E'
 const VINE = '#7FA548'
+const MIDRIB = 'M-1.4 0L0 -88L1.4 0Z'
 const NARROW_HALF = 'M0 0C8 8 24 7 31 -8C42 -34 24 -72 0 -102Z'
 const BLADE = `${NARROW_HALF}M0 0C-8 13 -32 12 -41 -10C-52 -42 -14 -72 0 -102Z`
 
@@ -20,7 +14,14 @@ const streaked: LeafShape = {
   darkHalf: NARROW_HALF,
   markings: () => [
     cut(
-      'M-1.4 0L0 -88L1.4 0ZM-4 -10Q-26 -10 -36 -32Q-18 -26 -4 -10M-4 -32Q-20 -36 -24 -54Q-10 -46 -4 -32M4 -22Q12 -38 25 -42Q20 -26 4 -22M3 -50Q6 -62 14 -68Q13 -56 3 -50',
+      [
+        MIDRIB,
+        'M-2 -6C-20 -6 -34 -18 -39 -36C-28 -22 -16 -16 -2 -6',
+        'M-2 -20C-14 -24 -26 -34 -30 -50C-20 -36 -12 -30 -2 -20',
+        'M-2 -34C-16 -44 -20 -56 -17 -70C-12 -56 -4 -52 -2 -34',
+        'M2 -14C8 -34 20 -36 25 -54C28 -32 16 -22 2 -14',
+        'M2 -46Q6 -62 13 -74Q13 -58 2 -46M10 -6Q22 -12 28 -24Q26 -6 10 -6',
+      ].join(''),
       GOLD,
       0.9,
     ),
@@ -32,19 +33,29 @@ const splashed: LeafShape = {
   darkHalf: NARROW_HALF,
   markings: () => [
     cut(
-      'M-1.4 0L0 -88L1.4 0ZM-3 -8C-18 -2 -34 -8 -38 -24L-27 -20Q-35 -32 -32 -44L-20 -36Q-24 -50 -18 -62L-10 -52Q-10 -66 -4 -76ZM5 -10Q14 -22 28 -22Q20 -8 5 -10M4 -38Q9 -52 19 -56Q17 -42 4 -38',
+      [
+        MIDRIB,
+        'M-1 -5C-18 0 -36 -10 -40 -28Q-30 -17 -18 -16Q-34 -28 -33 -46',
+        'Q-24 -33 -12 -30Q-24 -46 -21 -63Q-15 -51 -7 -47Q-12 -64 -3 -82Z',
+        'M2 -8Q14 -24 29 -32Q22 -12 2 -8M2 -32Q8 -50 20 -62Q18 -44 2 -32',
+      ].join(''),
       GOLD,
       0.9,
     ),
   ],
 }
 
-const furled = evenLeaf('M0 4C11 -2 15 -18 12 -34C9 -52 3 -64 0 -78Z')
+const furled: LeafShape = {
+  blade:
+    'M0 3C18 -2 22 -24 16 -42C11 -58 2 -66 0 -84C-8 -66 -22 -50 -22 -28C-22 -10 -12 1 0 3',
+  darkHalf: 'M0 3C18 -2 22 -24 16 -42Q14 -49 10 -56C8 -34 -12 -22 0 3',
+}
 
 const LEFT =
-  'M-14 -4C-34 -26 -62 -14 -72 12C-80 34 -100 40 -104 62C-106 76 -100 86 -104 96'
+  'M-14 -4C-34 -26 -62 -14 -72 12C-80 34 -100 40 -104 62C-106 72 -101 78 -104 86'
 const RIGHT = 'M14 -4C36 -30 70 -26 84 -2C94 16 112 22 116 48'
-const FRONT = 'M12 -4C30 -14 46 0 48 22C50 44 64 52 62 72C61 84 54 90 56 100'
+const FRONT_START = 'M12 -4C30 -14 46 0 48 22'
+const FRONT = `${FRONT_START}C50 42 64 48 62 66C61 76 55 80 57 88`
 
 export const pothos: SpeciesArt = {
   backdrop: '#F7ECC6',
@@ -52,21 +63,22 @@ export const pothos: SpeciesArt = {
   stalk: { color: VINE, width: 2.2 },
   // biome-ignore format: a table
   upright: [
-    leaf('mature',      streaked, deep,  [-4, 8],  [-26, -68], -32, 48, -20),
-    leaf('mature',      streaked, deep,  [6, 8],   [26, -66],  40,  50, 24),
+    leaf('mature',      streaked, deep,  [-4, 8],  [-24, -74], -36, 48, -34),
+    leaf('mature',      streaked, deep,  [6, 8],   [28, -62],  52,  48, 34),
     leaf('mature',      splashed, mid,   [-8, 8],  [-52, -46], -72, 46, -30),
-    leaf('mature',      streaked, mid,   [10, 8],  [52, -48],  70,  44, 30),
+    leaf('mature',      streaked, mid,   [10, 8],  [54, -40],  84,  42, 34),
     leaf('established', streaked, deep,  [-10, 8], [-24, -24], -84, 42, -30),
     leaf('established', streaked, deep,  [10, 8],  [24, -24],  88,  42, 30),
     leaf('sprouting',   splashed, mid,   [0, 8],   [3, -64],   8,   46, 20),
-    leaf('leafing',     streaked, deep,  [0, 8],   [-2, -26],  -8,  36, -14),
+    leaf('leafing',     streaked, deep,  [0, 8],   [-2, -30],  -8,  32, -14),
     leaf('sprouting',   streaked, lit,   [4, 8],   [16, -42],  48,  40, 22),
     leaf('sprouting',   splashed, lit,   [-4, 8],  [-16, -44], -46, 42, -22),
-    leaf('rooting',     furled,   fresh, [2, 4],   SEATED,     10,  34, 24),
+    leaf('rooting',     furled,   fresh, [2, 8],   [1, -18],   18,  26, 30),
   ],
   // biome-ignore format: a table
   trailing: [
-    stem('mature', LEFT + RIGHT + FRONT, VINE, 2.4),
+    stem('established', strip(FRONT_START, VINE, 2.4)),
+    stem('mature', strip(LEFT + RIGHT + FRONT, VINE, 2.4)),
     leaf('mature', splashed, lit,   on(LEFT, 0.35),  [-2, 5],  -160, 36, 16),
     leaf('mature', streaked, lit,   on(LEFT, 0.85),  [-7, -3], -84,  36, -30),
     leaf('mature', streaked, mid,   on(LEFT, 1.2),   [4, 5],   160,  32, 20),
@@ -77,29 +89,29 @@ export const pothos: SpeciesArt = {
     leaf('mature', streaked, mid,   on(RIGHT, 1.25), [-2, 6],  -174, 30, 14),
     leaf('mature', streaked, deep,  on(RIGHT, 1.6),  [5, -2],  96,   25, 30),
     leaf('mature', splashed, lit,   on(RIGHT, 2),    [0, 2],   170,  24, 16),
-    leaf('mature', splashed, mid,   on(FRONT, 0.45), [3, -1],  122,  38, 24),
-    leaf('mature', streaked, lit,   on(FRONT, 1.15), [-4, 3],  -148, 28, -20),
     leaf('mature', splashed, mid,   on(FRONT, 1.75), [5, 1],   116,  29, 28),
     leaf('mature', streaked, deep,  on(FRONT, 2.25), [-5, 1],  -118, 25, -26),
     leaf('mature', streaked, fresh, on(FRONT, 3),    [1, 2],   156,  19, 16),
+    leaf('established', splashed, mid, on(FRONT, 0.5), [6, -1], 116, 32, 24),
+    leaf('established', streaked, lit, on(FRONT, 1),   [-2, 6], -164, 27, -16),
   ],
   roots: [
     cut(
       taper(
-        'M-12 28Q-19 27 -23 32M-14 40Q-9 45 -10 52M12 31Q19 29 23 33M15 42Q10 47 12 53M1 42Q-4 46 -4 51M-1 13Q-11 11 -19 18M3 12Q13 12 19 20',
-        1.5,
+        'M-12 23Q-19 22 -23 28M-8 38Q-3 44 -8 53M14 24Q20 25 23 33M16 40Q11 46 13 54M-13 33Q-20 34 -23 40M2 9Q-10 6 -19 14M3 9Q13 8 20 15',
+        1.4,
       ),
       '#D9C49C',
     ),
     cut(
       taper(
-        'M0 23C-12 24 -14 32 -14 40Q-15 47 -21 52M0 24C-4 32 2 36 1 43Q1 50 5 55M1 23C12 24 12 34 15 42Q17 47 22 49',
-        3,
+        'M1 14C-12 14 -14 24 -13 33C-12 42 -20 44 -20 52M1 14C-8 24 -2 28 -8 38Q-13 45 -13 50M1 14C8 24 1 32 5 40C8 47 0 50 3 56M1 14C16 16 14 26 15 34C16 44 22 42 22 50',
+        2.7,
       ),
       '#F6EACB',
     ),
-    strip('M2 3Q2 14 0 24', '#8FB257', 4.6),
-    strip('M-2.5 22L3 23', '#B9C877', 4),
+    strip('M2 3L1.4 13', '#8FB257', 3.4),
+    strip('M1.4 13L1 14', '#A9C06A', 6),
   ],
   pot: {
     glaze: '#D67F55',
@@ -108,7 +120,7 @@ export const pothos: SpeciesArt = {
     body: 'M-41 -5L-41 8L-38 10L-31 57Q-30 62 -25 62L25 62Q30 62 31 57L38 10L41 8L41 -5',
     shade: 'M41 -5L41 8L38 10L31 57Q30 62 25 62L20 62L29 12L31 0Z',
     pattern: [
-      cut('M-38 10Q0 17 38 10L37.5 13Q0 20 -37.5 13Z', '#B9643F'),
+      cut('M-38 10Q0 15 38 10L37.5 13Q0 18 -37.5 13Z', '#B9643F'),
       strip(row('M-2 1.5L0 -1.5L2 1.5', 9, 8, 7), '#FBE6CF', 1.2),
     ],
   },

@@ -6,13 +6,12 @@ import { lit, type Tone } from '../plant/tones'
 const dusk: Tone = { light: '#356848', dark: '#28533B', vein: '#7BA67A' }
 const moss: Tone = { light: '#4F8A52', dark: '#3D7446', vein: '#A6C994' }
 const YELLOW = '#EBD565'
-const ZIGZAG =
-  'M-6 0L-3.5 -2L-1.5 0L1 -2.4L3.4 -0.2L6 -2L6 0.4L3.4 2.4L1 0.4L-1.5 2.6L-3.5 0.6L-6 2.2Z'
+const ZIGZAG = 'M-5.2 1L-2.8 -0.8L-0.6 1.2L2 -1L5.2 1'
 
 const sword = evenLeaf(
   'M0 0L4 0C6 -20 10 -42 8.4 -62C7.4 -78 3 -90 0 -100Z',
   ({ vein }) => [
-    cut(
+    strip(
       stamp(
         ZIGZAG,
         [0, -12, 0.75],
@@ -26,11 +25,12 @@ const sword = evenLeaf(
         [0, -83, 0.65],
       ),
       vein,
+      2.2,
       0.75,
     ),
     cut(
       bothSides(
-        'M4 0C6 -20 10 -42 8.4 -62C7.4 -78 3 -90 0 -100L0 -95C2 -88 5.8 -77 6.6 -62C8 -42 4.4 -20 2.8 0Z',
+        'M4.2 0C6.2 -20 10.2 -42 8.6 -62C7.6 -78 3.2 -90 0 -100.6L0 -95C2 -88 5.8 -77 6.6 -62C8 -42 4.4 -20 2.8 0Z',
       ),
       YELLOW,
     ),
@@ -40,7 +40,7 @@ const sword = evenLeaf(
 const dagger = evenLeaf(
   'M0 0L6 0C9 -20 14 -40 12.4 -58C11 -76 4 -90 0 -100Z',
   ({ vein }) => [
-    cut(
+    strip(
       stamp(
         ZIGZAG,
         [0, -18, 1.2],
@@ -51,18 +51,19 @@ const dagger = evenLeaf(
         [0, -79, 0.95, 180],
       ),
       vein,
+      3,
       0.75,
     ),
     cut(
       bothSides(
-        'M6 0C9 -20 14 -40 12.4 -58C11 -76 4 -90 0 -100L0 -93C3 -86 8.6 -74 9.7 -58C11 -40 6.6 -20 4 0Z',
+        'M6.3 0C9.3 -20 14.3 -40 12.7 -58C11.3 -76 4.3 -90 0 -100.8L0 -93C3 -86 8.6 -74 9.7 -58C11 -40 6.6 -20 4 0Z',
       ),
       YELLOW,
     ),
   ],
 )
 
-const furled = evenLeaf('M0 0L4.6 0C8 -20 7 -42 0 -64Z')
+const furled = evenLeaf('M0 0L4 0C6.4 -20 6 -42 0 -64Z')
 const pup = evenLeaf('M0 0L13 0C24 -34 16 -70 0 -100Z')
 
 export const snakePlant: SpeciesArt = {
@@ -71,13 +72,13 @@ export const snakePlant: SpeciesArt = {
   stalk: { color: moss.dark, width: 2 },
   // biome-ignore format: a table
   upright: [
-    leaf('mature',      sword,  dusk, [-20, 10], SEATED, -17, 150, -20),
-    leaf('mature',      sword,  dusk, [20, 10],  SEATED, 17,  160, 20),
-    leaf('mature',      sword,  moss, [-12, 10], SEATED, -12, 192, 12),
-    leaf('mature',      sword,  moss, [12, 10],  SEATED, 11,  184, -8),
-    leaf('mature',      sword,  dusk, [0, 10],   SEATED, 2,   216, -8),
-    leaf('established', sword,  dusk, [-9, 10],  SEATED, -7,  140, -10),
-    leaf('established', sword,  dusk, [13, 10],  SEATED, 10,  128, 12),
+    leaf('mature',      sword,  dusk, [-20, 10], SEATED, -20, 146, -22),
+    leaf('mature',      sword,  dusk, [20, 10],  SEATED, 20,  152, 22),
+    leaf('mature',      sword,  moss, [-12, 10], SEATED, -15, 188, 10),
+    leaf('mature',      sword,  moss, [12, 10],  SEATED, 13,  184, -6),
+    leaf('mature',      sword,  dusk, [0, 10],   SEATED, 4,   208, -8),
+    leaf('established', sword,  dusk, [-9, 10],  SEATED, -5,  164, -8),
+    leaf('established', sword,  dusk, [13, 10],  SEATED, 10,  140, 12),
     leaf('mature',      dagger, moss, [-22, 10], SEATED, -28, 92,  -22),
     leaf('sprouting',   dagger, moss, [1, 10],   SEATED, 1,   120, 8),
     leaf('sprouting',   dagger, dusk, [12, 10],  SEATED, 14,  82,  14),
@@ -85,27 +86,34 @@ export const snakePlant: SpeciesArt = {
     leaf('leafing',     dagger, dusk, [-3, 10],  SEATED, -4,  62,  -8),
     leaf('mature',      dagger, lit,  [25, 6],   SEATED, 36,  52,  20),
     leaf('mature',      dagger, lit,  [24, 6],   SEATED, 8,   44,  8),
-    leaf('rooting',     pup,    lit,  [6, 5],    SEATED, 4,   28,  8),
+    leaf('rooting',     pup,    moss, [5, 5],    SEATED, -16, 26,  -16),
+    leaf('rooting',     pup,    lit,  [6, 5],    SEATED, 4,   36,  8),
   ],
   trailing: [],
   roots: [
     cut(
       taper(
-        'M-14 32Q-20 38 -21 49M-8 35Q-12 44 -10 54M-1 34Q2 44 -1 53M4 30Q12 38 10 52M7 24Q18 30 20 44M7 14Q16 14 22 22M-14 29Q-18 22 -23 20',
-        1.8,
+        'M-6 38C-5 47 -15 46 -15 54M-1 38C2 46 -4 49 0 56M3 35C5 45 14 43 13 54M-9 46Q-17 43 -22 48M8 43Q17 40 22 47M9 16C14 22 20 20 23 30M4 14C0 18 -6 16 -9 22',
+        1.5,
       ),
-      '#F1D3A2',
+      '#E9CFA4',
     ),
-    strip('M6 6C8 24 2 36 -15 30', '#E98A3C', 8.5),
-    strip(
-      'M3 12L10 12M2 20L8.5 22.5M-2 26.5L2 32.5M-8 28L-8 35',
-      '#C2642A',
-      1.1,
+    cut(
+      'M2 2C3 14 4 26 -2 31C-8 35 -15 31 -17 24L-21 25C-21 38 -6 44 4 37C13 30 11 14 10 2Z',
+      '#EC9F4F',
+    ),
+    cut(
+      'M-19 30C-14 40 -3 42 4 37C13 30 11 14 10 2L7 2C8 16 8 30 1 35C-6 39 -14 36 -19 30',
+      '#D9813A',
+    ),
+    cut(
+      'M2 2L2.7 13Q7 9 10.6 13L10 2ZM-21.4 26Q-23 20 -19.5 15Q-16 19 -16.4 25Z',
+      '#B9CB74',
     ),
   ],
   pot: {
-    glaze: '#4B5560',
-    rim: '#7D8894',
+    glaze: '#5F7683',
+    rim: '#9BB0BA',
     mouth: 38,
     body: 'M-38 -5L-35 58Q-35 62 -31 62L31 62Q35 62 35 58L38 -5',
     shade: 'M38 -5L35 58Q35 62 31 62L26 62L28 0Z',

@@ -11,8 +11,7 @@ import {
 import { deep, fresh, lit, mid } from '../plant/tones'
 
 const CREAM = '#F7F4D5'
-const TUBER =
-  'M0 0C1 6 4.4 12 4 21C3.6 28 1 31 0 38C-1 31 -3.6 28 -4 21C-4.4 12 -1 6 0 0Z'
+const TUBER = bothSides('M0 0L0.7 0C0.7 8 0.8 12 2 17C4.6 26 3.6 34 0 39Z')
 
 const ribbon = evenLeaf('M0 0L1.8 0C4.6 -30 5.2 -64 0 -100Z', () => [
   cut('M0 0C1.9 -30 2.3 -62 0 -95C-2.3 -62 -1.9 -30 0 0', CREAM),
@@ -23,9 +22,9 @@ const broad = evenLeaf('M0 0L2.8 0C6.8 -30 7.4 -64 0 -100Z', () => [
 ])
 
 const TUFT =
-  'M0 0Q2 -60 34 -92Q22 -44 0 0M0 0Q30 -62 82 -52Q36 -36 0 0M0 0Q50 -36 88 6Q46 -8 0 0'
+  'M0 0Q-2 -62 36 -92Q30 -42 0 0M0 0Q26 -70 82 -52Q42 -28 0 0M0 0Q52 -44 86 8Q44 0 0 0'
 const plantlet: LeafShape = {
-  blade: `${bothSides(TUFT)}M0 0Q-16 -50 -4 -104Q12 -50 0 0`,
+  blade: `${bothSides(TUFT)}M0 0Q-22 -50 -4 -104Q18 -50 0 0`,
   darkHalf: TUFT,
   markings: () => [
     strip(
@@ -38,12 +37,12 @@ const plantlet: LeafShape = {
   ],
 }
 
-const furled = evenLeaf('M0 0L2.6 0C5 -20 5 -40 0 -62Z')
+const furled = evenLeaf('M0 0L2.6 0C4.6 -24 4.6 -50 0 -74Z')
 const nub = evenLeaf('M0 0L9 0C14 -30 10 -66 0 -100Z')
 
-const LEFT = 'M-4 -4C-24 -84 -104 -70 -112 40'
-const RIGHT = 'M4 -4C30 -96 118 -80 120 18'
-const LOW = 'M4 -4C30 -50 78 -20 78 78'
+const LEFT = 'M-4 -4C-24 -74 -92 -62 -98 44'
+const RIGHT = 'M4 -4C30 -86 100 -70 104 24'
+const LOW = 'M4 -4C30 -50 70 -20 70 76'
 
 export const spiderPlant: SpeciesArt = {
   backdrop: '#D9EAF0',
@@ -51,23 +50,24 @@ export const spiderPlant: SpeciesArt = {
   stalk: { color: '#C9C77A', width: 1.6 },
   // biome-ignore format: a table
   upright: [
-    leaf('mature',      ribbon, deep,  [-3, 8],  SEATED, -6,  186, -62),
-    leaf('mature',      ribbon, deep,  [3, 8],   SEATED, 5,   192, 52),
-    leaf('mature',      ribbon, mid,   [0, 8],   SEATED, -1,  176, -18),
-    leaf('mature',      ribbon, mid,   [-6, 8],  SEATED, -12, 190, -112),
-    leaf('mature',      ribbon, mid,   [6, 8],   SEATED, 11,  196, 104),
-    leaf('mature',      ribbon, deep,  [-8, 8],  SEATED, -20, 176, -134),
-    leaf('mature',      ribbon, deep,  [8, 8],   SEATED, 20,  180, 130),
-    stem('mature', LEFT + RIGHT + LOW, '#C4BD6A', 1.8),
-    leaf('established', ribbon, deep,  [-4, 8],  SEATED, -10, 140, -78),
-    leaf('established', ribbon, deep,  [4, 8],   SEATED, 7,   146, 62),
+    leaf('mature',      ribbon, deep,  [-3, 8],  SEATED, -5,  192, -64),
+    leaf('mature',      ribbon, deep,  [3, 8],   SEATED, 4,   196, 54),
+    leaf('mature',      ribbon, mid,   [0, 8],   SEATED, -1,  182, -22),
+    leaf('mature',      ribbon, mid,   [-6, 8],  SEATED, -9,  186, -116),
+    leaf('mature',      ribbon, mid,   [6, 8],   SEATED, 9,   190, 108),
+    leaf('mature',      ribbon, deep,  [-8, 8],  SEATED, -19, 168, -142),
+    leaf('mature',      ribbon, deep,  [8, 8],   SEATED, 19,  170, 138),
+    stem('mature', strip(LEFT + RIGHT + LOW, '#B5B25C', 1.8)),
+    leaf('established', ribbon, deep,  [-4, 8],  SEATED, -9,  146, -76),
+    leaf('established', ribbon, mid,   [1, 8],   SEATED, 1,   150, 20),
+    leaf('established', ribbon, deep,  [4, 8],   SEATED, 8,   146, 70),
     leaf('sprouting',   broad,  mid,   [0, 8],   SEATED, -1,  118, -26),
     leaf('leafing',     broad,  mid,   [-6, 8],  SEATED, -26, 98,  -116),
     leaf('leafing',     broad,  mid,   [6, 8],   SEATED, 26,  102, 112),
     leaf('sprouting',   broad,  lit,   [3, 8],   SEATED, 11,  112, 76),
     leaf('sprouting',   broad,  lit,   [-3, 8],  SEATED, -14, 104, -84),
-    leaf('rooting',     nub,    lit,   [1, 5],   SEATED, 14,  22,  40),
-    leaf('rooting',     nub,    fresh, [-1, 5],  SEATED, -4,  30,  -26),
+    leaf('rooting',     nub,    lit,   [1, 5],   SEATED, 12,  30,  56),
+    leaf('rooting',     nub,    fresh, [-1, 5],  SEATED, -4,  38,  -40),
   ],
   // biome-ignore format: a table
   trailing: [
@@ -80,14 +80,14 @@ export const spiderPlant: SpeciesArt = {
   roots: [
     cut(
       taper(
-        'M0 5Q-16 6 -24 16M0 5Q16 6 24 14M-17 38Q-22 44 -20 53M0 46Q3 51 0 56M17 40Q22 46 19 53M-2 8Q-10 34 -9 54M2 8Q10 34 10 54',
-        1.3,
+        'M0 4Q-16 5 -24 16M0 4Q16 5 24 14M0 5Q-8 18 -8 30M0 5Q8 20 9 32M-18 30Q-24 38 -21 50M19 29Q24 38 21 49M1 38Q-1 48 2 56',
+        1.5,
       ),
-      '#CDB58C',
+      '#D9C9A4',
     ),
-    cut(stamp(TUBER, [-2, 4, 0.7, 52], [2, 4, 0.72, -50]), '#E4D8BC'),
+    cut(stamp(TUBER, [-1, 4, 0.82, 33], [1, 4, 0.8, -36]), '#EADFC4'),
     cut(
-      stamp(TUBER, [-1, 4, 1.05, 25], [0, 4, 1.22, 1], [1, 4, 1.1, -24]),
+      stamp(TUBER, [0, 4, 0.9, -1], [-7, 22, 0.82, 8], [8, 26, 0.72, -8]),
       '#FFFBEE',
     ),
   ],
@@ -100,7 +100,7 @@ export const spiderPlant: SpeciesArt = {
     pattern: [
       strip(row('M-5 0Q0 8 5 0', 7, 10, 7), '#EAF2FB', 1.5),
       strip(
-        bothSides('M24 22Q29 30 34 22M23 36Q27.5 43 32 36'),
+        bothSides('M24 20Q29 28 34 20M25 31Q29.5 38 34 31M23 42Q27 49 31 42'),
         '#EAF2FB',
         1.5,
       ),

@@ -1,5 +1,5 @@
 import { cut, strip } from '../paper/piece'
-import { bothSides, dots, oval, type Spot, stamp, taper } from '../paper/shapes'
+import { bothSides, type Spot, stamp, taper } from '../paper/shapes'
 import {
   evenLeaf,
   type LeafShape,
@@ -39,7 +39,7 @@ const short = frond(
 )
 
 const furled = evenLeaf('M0 0L3 0C4.6 -10 2 -22 1.4 -40C6 -46 5 -60 0 -72Z')
-const nub = evenLeaf('M0 0L13 0C18 -30 10 -74 0 -100Z')
+const nub = evenLeaf('M0 0L9 0C11 -16 6 -28 5 -42C16 -54 12 -82 0 -100Z')
 
 export const zzPlant: SpeciesArt = {
   backdrop: '#D8ECE0',
@@ -47,36 +47,39 @@ export const zzPlant: SpeciesArt = {
   stalk: { color: jade.dark, width: 2 },
   // biome-ignore format: a table
   upright: [
-    leaf('mature',      long,  dusk, [-4, 10],  SEATED, -7,  204, -14),
-    leaf('mature',      long,  jade, [-12, 10], SEATED, -22, 180, -30),
-    leaf('mature',      long,  dusk, [12, 10],  SEATED, 24,  178, 32),
-    leaf('mature',      long,  lime, [6, 10],   SEATED, 9,   196, 16),
-    leaf('established', short, dusk, [-17, 10], SEATED, -36, 112, -44),
-    leaf('established', short, jade, [17, 10],  SEATED, 40,  108, 44),
-    leaf('sprouting',   short, jade, [0, 10],   SEATED, -1,  120, -8),
-    leaf('sprouting',   short, dusk, [9, 10],   SEATED, 17,  96,  26),
-    leaf('sprouting',   short, jade, [-9, 10],  SEATED, -19, 88,  -28),
-    leaf('leafing',     short, lime, [3, 10],   SEATED, 6,   54,  10),
-    leaf('rooting',     nub,   lime, [-4, 5],   SEATED, -4,  27,  -10),
+    leaf('mature',      long,  jade, [-13, 10], SEATED, -25, 180, -32),
+    leaf('mature',      long,  jade, [16, 10],  SEATED, 34,  146, 46),
+    leaf('established', long,  dusk, [11, 10],  SEATED, 19,  156, 22),
+    leaf('established', long,  dusk, [-4, 10],  SEATED, -7,  176, -18),
+    leaf('mature',      long,  lime, [6, 10],   SEATED, 5,   208, 14),
+    leaf('mature',      short, dusk, [-17, 10], SEATED, -44, 104, -46),
+    leaf('sprouting',   short, jade, [0, 10],   SEATED, 2,   116, 8),
+    leaf('sprouting',   short, jade, [9, 10],   SEATED, 27,  84,  34),
+    leaf('sprouting',   short, jade, [-9, 10],  SEATED, -22, 94,  -34),
+    leaf('rooting',     nub,   lime, [-4, 5],   SEATED, -4,  38,  -12),
   ],
   trailing: [],
   roots: [
     cut(
       taper(
-        'M-12 32Q-20 38 -21 49M-6 35Q-10 44 -8 54M2 36Q0 46 3 54M10 42Q12 48 10 54M15 38Q21 42 21 50M-14 24Q-21 23 -24 29M12 30Q19 26 23 18',
-        2.2,
+        'M-6 34C-5 44 -16 44 -15 54M-1 34C3 44 -5 48 -1 56M4 34C4 44 14 44 12 55M-9 43C-14 43 -20 42 -23 47M8 43C13 42 19 43 22 49M0 45Q5 48 5 53',
+        1.7,
       ),
-      '#F6EACB',
+      '#E9D9B4',
     ),
-    strip('M-4 3L-4 20', '#C3CE86', 5.5),
-    cut(stamp(oval(0, 0, 8, 6.5), [9, 37, 1, 30]), '#C39A62'),
+    cut('M-7.6 2C-7 12 -7 18 -10 26L6 25C1 18 0 12 -0.6 2Z', '#C3CE86'),
     cut(
-      'M-15 26C-15 18 -6 16 0 18C8 20 9 28 5 33C0 39 -15 37 -15 26',
+      'M-16 28C-17 20 -9 17 -2 19C3 20 6 17 11 19C19 22 17 34 9 36C3 37 0 39 -6 37C-11 36 -15 34 -16 28',
       '#DDB87E',
     ),
     cut(
-      dots([-9, 25, 0.9], [-1, 24, 0.7], [-4, 31, 0.9], [11, 38, 0.8]),
-      '#9C7443',
+      'M14.6 22C18 27 15.5 34.5 9 36C3 37 0 39 -6 37Q-11 36 -13.6 33.4C-2 35 13 33 14.6 22',
+      '#C39A62',
+    ),
+    strip(
+      'M-11 26L-9 25M-4 30L-1.5 30.5M1 24L3 24.5M-10 31L-9 31.3M9 26L10 25',
+      '#B08650',
+      0.9,
     ),
   ],
   pot: {
