@@ -43,6 +43,10 @@ export function useGrowthMotion({
   const cheer = useSharedValue(0)
 
   useEffect(() => {
+    if (growth === lastSeen.current) {
+      shownScale.set(scale)
+      return
+    }
     if (!moving) return
     const glideTo = (value: number) =>
       withDelay(

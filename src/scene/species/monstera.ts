@@ -13,7 +13,7 @@ import { deep, fresh, lit, mid } from '../plant/tones'
 const MIDRIB = 'M-1.5 0L0 -96L1.5 0Z'
 const HOLE = oval(0, 0, 4.4, 2.3)
 
-const split = evenLeaf(
+export const split = evenLeaf(
   [
     'M0 0C2 16 14 27 29 25C40 23 49 16 53 6Q54 2 50 3C42 5 32 5 24 3',
     'C18 1 19 -4 24 -4C36 -2 47 -4 55 -8Q58 -9 58 -13C59 -19 58 -26 57 -31',
