@@ -1,3 +1,4 @@
+import { phoneServices } from '@/services/phone'
 import { start } from '@/start'
 
-start()
+start(phoneServices())

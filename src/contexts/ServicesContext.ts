@@ -1,4 +1,10 @@
-import { createContext } from 'react'
+import { createContext, use } from 'react'
 import type { Services } from '@/services/types'
 
 export const ServicesContext = createContext<Services | null>(null)
+
+export function useServices() {
+  const services = use(ServicesContext)
+  if (!services) throw new Error('The entry point handed in no services')
+  return services
+}

@@ -1,2 +1,0 @@
-import { Text } from 'react-native'
-export default () => <Text className="text-primary">Slowleaf</Text>
