@@ -28,7 +28,7 @@ export function windowMark(isDaylight: boolean): Piece[] {
         '#FBF0C8',
       )
   return [
-    cut(arch(69, -160, 0), isDaylight ? '#FBF1D9' : '#E3D3A8'),
+    cut(arch(69, -160, 0), '#E3C79C'),
     cut(arch(61, -152, 0), isDaylight ? '#ABD8F2' : '#26335F'),
     outside,
     strip(stalkOf(grown), tone.dark, 5),
@@ -36,8 +36,8 @@ export function windowMark(isDaylight: boolean): Piece[] {
     blade,
     darkHalf,
     ...drawMarkings(grown),
-    cut(slab(72, 4, 14, 3), '#C29F6F'),
-    cut(slab(80, -3, 9, 4), '#D9B98C'),
+    cut(slab(72, 4, 14, 3), '#B48D5E'),
+    cut(slab(80, -3, 9, 4), '#CFA873'),
   ]
 }
 

@@ -55,7 +55,7 @@ export async function openPreview(): Promise<Preview> {
 export function launchChromium() {
   return chromium.launch({
     executablePath: process.env.CHROMIUM || findChromium(),
-    args: ['--disable-background-networking'],
+    args: ['--disable-background-networking', '--font-render-hinting=none'],
   })
 }
 

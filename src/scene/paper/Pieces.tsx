@@ -7,6 +7,7 @@ interface Props {
 
 export function Pieces({ pieces }: Props) {
   return pieces.map((piece, depth) => (
+    // biome-ignore lint/suspicious/noArrayIndexKey: a piece has no state, only a depth
     <Path key={depth} testID={piece.testID} {...attributesOf(piece)} />
   ))
 }

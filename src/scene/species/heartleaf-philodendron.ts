@@ -19,7 +19,7 @@ const heart = evenLeaf(
   ],
 )
 
-const furled = evenLeaf('M0 0C3 9 20 10 21 -10C22 -34 4 -52 0 -88Z')
+const furled = evenLeaf('M0 0C3 6 17 7 18 -7C19 -23 3 -35 0 -60Z')
 
 const HOOP = 'M-14 8L-16 -22C-84 -40 -84 -154 0 -154C84 -154 84 -40 16 -22L14 8'
 const LOWER_LEFT = 'M-8 8C-10 -26 -50 -28 -54 -58C-56 -74 -72 -84 -63 -106'
@@ -51,11 +51,11 @@ export const heartleafPhilodendron: SpeciesArt = {
     leaf('mature',      heart,  bronze, on(RIGHT, 3),   [3, -5],    44,   24, 18),
     leaf('established', heart,  dusk,   [-8, 8],        [-32, -32], -104, 35, -24),
     leaf('established', heart,  jade,   [8, 8],         [32, -30],  108,  35, 24),
-    leaf('sprouting',   heart,  jade,   [0, 8],         [-3, -80],  12,   37, 16),
+    leaf('sprouting',   heart,  jade,   [0, 8],         [-3, -76],  12,   42, 16),
     leaf('sprouting',   heart,  dusk,   [4, 8],         [20, -60],  72,   36, 24),
     leaf('sprouting',   heart,  jade,   [-4, 8],        [-21, -54], -72,  36, -24),
     leaf('leafing',     heart,  bronze, [1, 8],         [6, -34],   30,   21, 12),
-    leaf('rooting',     furled, fresh,  [-2, 8],        [-1, -19],  -20,  24, -26),
+    leaf('rooting',     furled, fresh,  [-2, 8],        [-1, -19],  -20,  33, -30),
   ],
   // biome-ignore format: a table
   trailing: [

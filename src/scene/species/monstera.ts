@@ -70,9 +70,9 @@ const whole = evenLeaf(
 
 const furled: LeafShape = {
   blade:
-    'M0 4C12 0 16 -20 13 -40C10 -58 4 -68 0 -82C-4 -66 -12 -52 -13 -34C-14 -16 -10 0 0 4',
+    'M0 3C10 0 14 -14 11 -27C8 -39 3 -46 0 -56C-3 -45 -10 -35 -11 -23C-12 -11 -8 0 0 3',
   darkHalf:
-    'M0 4C10 1 14 -12 14 -26Q4 -8 -7 -2Q-4 3 0 4M-13 -22Q4 -32 11 -50L8 -60Q0 -44 -13 -36Z',
+    'M0 3C8 1 12 -8 12 -18Q3 -5 -6 -1Q-3 2 0 3M-11 -15Q3 -22 9 -34L7 -41Q0 -30 -11 -24Z',
 }
 
 const AERIAL_ROOT =
@@ -90,11 +90,11 @@ export const monstera: SpeciesArt = {
     leaf('mature',      split,   mid,   [2, 8],   [44, -124],  46,   86, 18),
     leaf('established', split,   deep,  [-10, 8], [-54, -56],  -108, 58, -26),
     leaf('established', split,   mid,   [10, 8],  [42, -30],   116,  48, 22),
-    leaf('sprouting',   split,   lit,   [-1, 8],  [-13, -72],  -26,  46, -8),
+    leaf('sprouting',   split,   lit,   [-1, 8],  [-11, -66],  -20,  56, -8),
     leaf('leafing',     whole,   mid,   [3, 8],   [4, -27],    22,   22, 8),
-    leaf('sprouting',   notched, lit,   [5, 8],   [22, -58],   46,   38, 14),
-    leaf('sprouting',   notched, lit,   [-6, 8],  [-21, -38],  -70,  31, -14),
-    leaf('rooting',     furled,  fresh, [-3, 4],  SEATED,      -4,   46, -18),
+    leaf('sprouting',   notched, lit,   [5, 8],   [23, -52],   52,   42, 14),
+    leaf('sprouting',   notched, lit,   [-6, 8],  [-23, -34],  -80,  34, -14),
+    leaf('rooting',     furled,  fresh, [-3, 4],  SEATED,      -4,   60, -24),
   ],
   trailing: [stem('mature', cut(taper(AERIAL_ROOT, 3.4), '#A47C52'))],
   roots: [

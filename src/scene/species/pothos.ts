@@ -47,8 +47,8 @@ const splashed: LeafShape = {
 
 const furled: LeafShape = {
   blade:
-    'M0 3C18 -2 22 -24 16 -42C11 -58 2 -66 0 -84C-8 -66 -22 -50 -22 -28C-22 -10 -12 1 0 3',
-  darkHalf: 'M0 3C18 -2 22 -24 16 -42Q14 -49 10 -56C8 -34 -12 -22 0 3',
+    'M0 2C14 -1 18 -18 13 -31C9 -43 2 -49 0 -62C-6 -49 -18 -37 -18 -21C-18 -7 -10 1 0 2',
+  darkHalf: 'M0 2C14 -1 18 -18 13 -31Q11 -36 8 -41C6 -25 -10 -16 0 2',
 }
 
 const LEFT =
@@ -73,7 +73,7 @@ export const pothos: SpeciesArt = {
     leaf('leafing',     streaked, deep,  [0, 8],   [-2, -30],  -8,  32, -14),
     leaf('sprouting',   streaked, lit,   [4, 8],   [16, -42],  48,  40, 22),
     leaf('sprouting',   splashed, lit,   [-4, 8],  [-16, -44], -46, 42, -22),
-    leaf('rooting',     furled,   fresh, [2, 8],   [1, -18],   18,  26, 30),
+    leaf('rooting',     furled,   fresh, [2, 8],   [1, -18],   18,  34, 34),
   ],
   // biome-ignore format: a table
   trailing: [
