@@ -8,9 +8,11 @@ const untranspiled = [
   'fast-check',
   'gifted-charts-core',
   'nativewind',
+  'p-limit',
   'pure-rand',
   'sonner-native',
   'standard-navigation',
+  'yocto-queue',
 ]
 
 const project = (platform, testMatch) => ({
