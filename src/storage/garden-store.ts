@@ -6,7 +6,7 @@ import { FORMAT_VERSION, isOurKey, KEYS } from './keys'
 import { readGarden } from './read-garden'
 import { NO_DAMAGE, type StoredGarden } from './stored-garden'
 import { sweep } from './sweep'
-import { writesBetween } from './writes'
+import { type Write, writesBetween } from './writes'
 
 type Change = (garden: StoredGarden) => StoredGarden | Promise<StoredGarden>
 
@@ -25,6 +25,8 @@ export function createGardenStore(
   const inTurn = pLimit(1)
   let current: StoredGarden | undefined
   let isFormatWritten = false
+  /** Takes back whatever a failed change had written before it stopped. */
+  let rollback: Write[] = []
 
   async function opened() {
     if (!current) {
@@ -39,6 +41,10 @@ export function createGardenStore(
     onChange?.(garden)
   }
 
+  async function writeAll(writes: Write[]) {
+    for (const [key, value] of writes) await store.setItem(key, value)
+  }
+
   async function commit(before: StoredGarden, after: StoredGarden) {
     const writes = writesBetween(before, after)
     if (writes.length === 0) return
@@ -49,7 +55,14 @@ export function createGardenStore(
       await store.setItem(KEYS.format, String(FORMAT_VERSION))
       isFormatWritten = true
     }
-    for (const [key, value] of writes) await store.setItem(key, value)
+    await writeAll(rollback)
+    rollback = []
+    try {
+      await writeAll(writes)
+    } catch (error) {
+      rollback = writesBetween(after, before)
+      throw error
+    }
     announce(after)
     if (writes.some(([key]) => key === KEYS.plants))
       await sweep(services, after)
@@ -59,6 +72,7 @@ export function createGardenStore(
     // With the plants emptied first, a stop at any later point is a valid garden.
     await store.setItem(KEYS.plants, '{}')
     isFormatWritten = false
+    rollback = []
     announce({ stories: [], settings: defaults, damage: NO_DAMAGE })
 
     const keys = (await store.getAllKeys()).filter(isOurKey)
@@ -82,7 +96,13 @@ export function createGardenStore(
     change: (change: Change) =>
       withGarden(async (before) => {
         const after = await change(before)
-        await commit(before, after)
+        try {
+          await commit(before, after)
+        } catch (error) {
+          // The change may have saved a photo that no record will now name.
+          await sweep(services, before)
+          throw error
+        }
         return after
       }),
   }

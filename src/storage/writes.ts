@@ -56,14 +56,14 @@ export function writesBetween(before: StoredGarden, after: StoredGarden) {
   ) {
     write(KEYS.plants, byPlant(after, 'record'))
   }
+  // A stage is stored after the check-in that earned it, and removed before it.
+  const stageGains = changed.map(
+    ({ was, now }) =>
+      now.stagesReached.length - (was?.stagesReached.length ?? 0),
+  )
+  if (stageGains.some((gain) => gain < 0)) writes.push(milestonesWrite(after))
   writes.push(...changed.flatMap(({ was, now }) => logWrites(was, now)))
-  if (
-    isRepair ||
-    changed.some(
-      ({ was, now }) =>
-        (was?.stagesReached.length ?? 0) !== now.stagesReached.length,
-    )
-  ) {
+  if (isRepair || stageGains.some((gain) => gain > 0)) {
     writes.push(milestonesWrite(after))
   }
   if (isRepair || before.settings !== after.settings) {
