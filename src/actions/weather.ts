@@ -48,11 +48,32 @@ export function createWeatherActions(
     return { ...tried, place, outcome: 'ok', state }
   }
 
+  /**
+   * Notes a try before it starts, so that one that never ends still counts.
+   * Null when none is due, or when the store cannot keep the count.
+   */
+  const noteTry = () =>
+    gardenStore.withGarden(async ({ settings }) => {
+      const last = await weatherCache.read(store)
+      if (!settings.weatherOn || !isRefreshDue(last, clock.now())) return null
+
+      const tried: WeatherLog = {
+        triedAt: clock.now().epochMs,
+        outcome: 'failed',
+        state: last?.state ?? null,
+        place: last?.place ?? null,
+      }
+      return (await weatherCache.write(store, tried)) ? tried : null
+    })
+
+  /** Forgets the place first, so that it is never stored with weather off. */
   async function turnOff() {
-    await changeSettings({ weatherOn: false })
-    // The time of the last try stays, so that off and on is no extra refresh.
-    const log = await weatherCache.read(store)
-    if (log) await weatherCache.write(store, { ...log, place: null })
+    await gardenStore.change(async (garden) => {
+      // The time of the last try stays, so that off and on is no extra refresh.
+      const log = await weatherCache.read(store)
+      if (log) await weatherCache.write(store, { ...log, place: null })
+      return { ...garden, settings: { ...garden.settings, weatherOn: false } }
+    })
   }
 
   return {
@@ -70,17 +91,9 @@ export function createWeatherActions(
         await turnOff()
         return 'denied'
       }
-      const last = await weatherCache.read(store)
-      if (!isRefreshDue(last, clock.now())) return 'unchanged'
+      const tried = await noteTry()
+      if (!tried) return 'unchanged'
 
-      // Noted before it starts, so that a try that never ends still counts.
-      const tried: WeatherLog = {
-        triedAt: clock.now().epochMs,
-        outcome: 'failed',
-        state: last?.state ?? null,
-        place: last?.place ?? null,
-      }
-      await keep(tried)
       await keep(await fetchLog(weather, tried).catch(() => tried))
       return 'refreshed'
     },

@@ -6,13 +6,14 @@ import { Day, type Guard, parse, TimeOfDay } from './schemas'
 
 /** A value that the app can do without, so no failure here is an error. */
 function cache<Value>(key: string, isValid: Guard<Value>) {
-  /** Null removes the key. */
+  /** Null removes the key. Tells whether the store took the write. */
   async function write(store: KeyValueStore, value: Value | null) {
-    await Promise.allSettled([
+    const [{ status }] = await Promise.allSettled([
       value === null
         ? store.multiRemove([key])
         : store.setItem(key, JSON.stringify(value)),
     ])
+    return status === 'fulfilled'
   }
 
   async function read(store: KeyValueStore) {
