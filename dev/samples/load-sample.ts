@@ -15,7 +15,7 @@ import type { SamplePlant } from './sample-plants'
 const ROUTINE = {
   soil: 'dry',
   actions: ['watered'],
-  leaf: 'good',
+  leaf: null,
   newGrowth: false,
 } as const
 

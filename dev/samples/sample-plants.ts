@@ -33,7 +33,9 @@ const home: SamplePlant[] = [
       66: { newGrowth: true },
       44: { soil: 'wet', leaf: 'yellowing' },
       40: { ...STILL_WET, leaf: 'pests', note: 'Tiny flies around the pot.' },
+      30: { leaf: 'good' },
       10: {
+        leaf: 'good',
         actions: ['watered', 'wiped'],
         newGrowth: true,
         note: 'A new leaf, with five splits!',
@@ -49,7 +51,7 @@ const home: SamplePlant[] = [
     lastWatered: 6,
     special: {
       30: { soil: 'wet', leaf: 'drooping' },
-      6: { newGrowth: true, note: 'Moved it nearer the window.' },
+      6: { leaf: 'good', newGrowth: true, note: 'Moved it nearer the window.' },
     },
   },
   {

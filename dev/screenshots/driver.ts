@@ -6,7 +6,6 @@ import type { Preview } from './preview'
 const SETTLE_MS = 650
 /** A fixed spring morning, so that every run shows the same tasks. */
 const NOW = '2027-05-12T09:41:00Z'
-const SAFE_AREA = { top: 47, bottom: 34 }
 
 export interface Phone {
   width: number
@@ -26,10 +25,6 @@ export async function openPhone(
   })
   page.setDefaultTimeout(15_000)
   await page.clock.setSystemTime(NOW)
-  const devTools = await page.context().newCDPSession(page)
-  await devTools.send('Emulation.setSafeAreaInsetsOverride', {
-    insets: SAFE_AREA,
-  })
   return page
 }
 

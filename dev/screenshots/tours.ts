@@ -45,6 +45,7 @@ export const TOURS: Record<string, (app: Driver) => Promise<void>> = {
     await scroll(-2000)
     await tap(/^Dry, watered/)
     await shot('today-answered')
+    await tap('Skip: Inspect Diva')
     for (const label of [/^Dry, watered/, /^Done: /]) {
       while (await page.getByLabel(label).count()) await tap(label)
     }

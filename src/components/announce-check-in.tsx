@@ -7,10 +7,8 @@ import {
 import { nextSoilDay } from '@/care/outlook'
 import { isOpen, type PlantCare } from '@/care/plant-care'
 import { t } from '@/i18n'
-import { Vignette } from '@/scene/Vignette'
 import { growthChange, healthChange } from '@/words/changes'
 import { dayInWords } from '@/words/dates'
-import { dotted } from '@/words/lists'
 import { milestoneWords } from '@/words/milestones'
 import { PlantTile } from './PlantTile'
 import { showToast } from './Toast'
@@ -29,32 +27,24 @@ function newMilestone(before: PlantCare, after: PlantCare) {
 export function announceCheckIn(before: PlantCare, after: PlantCare) {
   const { plant, today } = after
   const lines = [
-    dotted(
-      healthChange(before.state, after.state),
-      growthChange(before.state, after.state),
-    ),
+    healthChange(before.state, after.state),
+    growthChange(before.state, after.state),
     isOpen(after, 'water')
       ? t('checkIn:stillThirsty')
       : t('checkIn:nextCheck', { day: dayInWords(nextSoilDay(after), today) }),
-  ]
+  ].filter((line) => line !== null)
 
   const milestone = newMilestone(before, after)
-  if (!milestone) {
+  const picture = <PlantTile plant={plant} size={milestone ? 100 : 64} />
+  if (milestone) {
+    notificationAsync(NotificationFeedbackType.Success)
+    const { title } = milestoneWords(milestone)
+    showToast(
+      { picture, occasion: plant.nickname, title, lines },
+      CELEBRATION_MS,
+    )
+  } else {
     impactAsync(ImpactFeedbackStyle.Light)
-    const picture = <PlantTile plant={plant} size={60} />
     showToast({ picture, title: plant.nickname, lines })
-    return
   }
-
-  notificationAsync(NotificationFeedbackType.Success)
-  const { title } = milestoneWords(milestone)
-  const picture = (
-    <Vignette
-      speciesId={plant.speciesId}
-      stage={plant.stage}
-      isDaylight
-      size={116}
-    />
-  )
-  showToast({ picture, eyebrow: plant.nickname, title, lines }, CELEBRATION_MS)
 }

@@ -2,7 +2,7 @@ import { usePreventRemove } from 'expo-router'
 import { useEffect, useRef, useState } from 'react'
 import { ConfirmDialog } from '@/components/ui/Dialog'
 import { t } from '@/i18n'
-import { failureText } from '@/words/problems'
+import { formFailureText } from '@/words/problems'
 
 interface Exit {
   leave(): void
@@ -46,7 +46,7 @@ export function useForm<Draft extends object>(initial: Draft) {
       const result = await save()
       setExit({ leave: () => leave(result) })
     } catch (failure) {
-      setError(failureText(failure))
+      setError(formFailureText(failure))
       isSaving.current = false
     }
   }

@@ -29,7 +29,7 @@ const en = {
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    defaultNS: (keyof typeof en)[]
+    defaultNS: 'common'
     resources: typeof en
   }
 }
@@ -37,6 +37,7 @@ declare module 'i18next' {
 const i18n = createInstance()
 i18n.init({
   lng: 'en',
+  defaultNS: 'common',
   resources: { en },
   // Text is never read as HTML here, so escaping would only garble names.
   interpolation: { escapeValue: false },

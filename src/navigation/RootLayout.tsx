@@ -8,6 +8,7 @@ import { Toaster } from 'sonner-native'
 import { GardenProvider } from '@/contexts/GardenContext'
 import { useColors } from '@/theme/useColors'
 import { Launch } from './Launch'
+import { PILL_HEIGHT, usePillBottom } from './tab-space'
 
 export function RootLayout() {
   const { page } = useColors()
@@ -17,6 +18,8 @@ export function RootLayout() {
     () => ({ ...base, colors: { ...base.colors, background: page } }),
     [base, page],
   )
+  // Clear of the tabs and buttons below, and of the growing plant above.
+  const toastOffset = usePillBottom() + PILL_HEIGHT + 16
 
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: page }}>
@@ -26,7 +29,11 @@ export function RootLayout() {
           <GardenProvider>
             <Launch />
           </GardenProvider>
-          <Toaster visibleToasts={1} />
+          <Toaster
+            position="bottom-center"
+            offset={toastOffset}
+            visibleToasts={1}
+          />
         </ThemeProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>

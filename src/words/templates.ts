@@ -9,8 +9,7 @@ export function templateBrief(care: PlantCare) {
   const brief = species.briefTemplates[STAGES.indexOf(stage)] ?? ''
   const mood = moodOf(care)
   if (mood === 'content') return brief
-  const feel = t(`species:${species.id}.feel`)
-  return `${brief} ${t(`advice:mood.${mood}`, { feel })}`
+  return `${brief} ${t(`advice:mood.${mood}`)}`
 }
 
 export function templateVoice(care: PlantCare) {

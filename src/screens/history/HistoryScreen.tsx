@@ -15,6 +15,7 @@ import { DeleteEntry } from './components/DeleteEntry'
 import { Entry } from './components/Entry'
 import { HealthChart } from './components/HealthChart'
 import { Landmark } from './components/Landmark'
+import { NoCheckIns } from './components/NoCheckIns'
 import { type HistoryRow, historyRows } from './history-rows'
 
 function History({ care }: { care: PlantCare }) {
@@ -62,6 +63,11 @@ function History({ care }: { care: PlantCare }) {
           paddingBottom: bottom + 24,
         }}
         ListHeaderComponent={<HealthChart care={care} steps={steps} />}
+        ListFooterComponent={
+          care.story.checkIns.length === 0 ? (
+            <NoCheckIns plant={care.plant} />
+          ) : null
+        }
       />
       {deleting && (
         <DeleteEntry

@@ -1,5 +1,5 @@
 import { Card } from '@/components/ui/Card'
-import { SwitchRow } from '@/components/ui/Row'
+import { SwitchRow } from '@/components/ui/SwitchRow'
 import { t } from '@/i18n'
 import type { StepProps } from '../useAddPlant'
 

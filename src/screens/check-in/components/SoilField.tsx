@@ -34,7 +34,7 @@ export function SoilField({ care, draft, change }: FieldProps) {
             style={{ flexBasis: NARROWEST_TILE * fontScale }}
           >
             <IconDisc {...SOIL_EMBLEMS[soil]} size={44} />
-            <Text variant="smallStrong" className="text-center">
+            <Text variant="label" className="text-center">
               {t(`common:soil.${soil}`)}
             </Text>
           </Tile>

@@ -4,7 +4,7 @@ import type { CareChanges } from '@/care/story'
 import { catalog } from '@/catalog/catalog'
 import { IconButton } from '@/components/ui/Button'
 import { Card } from '@/components/ui/Card'
-import { SwitchRow } from '@/components/ui/Row'
+import { SwitchRow } from '@/components/ui/SwitchRow'
 import { Text } from '@/components/ui/Text'
 import { t } from '@/i18n'
 

@@ -1,4 +1,4 @@
-import { SwitchRow } from '@/components/ui/Row'
+import { SwitchRow } from '@/components/ui/SwitchRow'
 import { useServices } from '@/contexts/ServicesContext'
 import { useSettings } from '@/hooks/useSettings'
 import { t } from '@/i18n'

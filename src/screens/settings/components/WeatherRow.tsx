@@ -1,6 +1,6 @@
 import { View } from 'react-native'
 import { Notice } from '@/components/ui/Notice'
-import { SwitchRow } from '@/components/ui/Row'
+import { SwitchRow } from '@/components/ui/SwitchRow'
 import { useWeatherSwitch } from '@/hooks/useSky'
 import { t } from '@/i18n'
 

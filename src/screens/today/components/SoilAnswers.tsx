@@ -1,4 +1,4 @@
-import { useWindowDimensions, View } from 'react-native'
+import { View } from 'react-native'
 import { SOILS, type Soil } from '@/care/vocabulary'
 import { SOIL_EMBLEMS } from '@/components/emblems'
 import { Icon } from '@/components/ui/Icon'
@@ -6,17 +6,14 @@ import { Tap } from '@/components/ui/Tap'
 import { Text } from '@/components/ui/Text'
 import { t } from '@/i18n'
 
-const NARROWEST_ANSWER = 72
-
 interface Props {
   nickname: string
   onAnswer(soil: Soil): void
 }
 
 export function SoilAnswers({ nickname, onAnswer }: Props) {
-  const { fontScale } = useWindowDimensions()
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="flex-row flex-wrap gap-1.5">
       {SOILS.map((soil) => {
         const answer = t(`today:answer.${soil}`)
         const waters = soil === 'dry'
@@ -27,8 +24,7 @@ export function SoilAnswers({ nickname, onAnswer }: Props) {
             role="button"
             label={t('today:answer.label', { answer, nickname })}
             onPress={() => onAnswer(soil)}
-            className={`grow items-center justify-center gap-0.5 rounded-row border px-0.5 py-2.5 ${waters ? 'border-primary bg-primary' : 'border-line bg-card'}`}
-            style={{ flexBasis: NARROWEST_ANSWER * fontScale }}
+            className={`grow items-center justify-center gap-0.5 rounded-row border px-1 py-2.5 ${waters ? 'border-primary bg-primary' : 'border-line bg-card'}`}
           >
             <Icon
               name={waters ? 'water-drop' : icon}

@@ -1,6 +1,7 @@
+import { LinearGradient } from 'expo-linear-gradient'
 import { router } from 'expo-router'
 import { useLayoutEffect, useRef } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import type { PlantCare } from '@/care/plant-care'
 import type { Soil } from '@/care/vocabulary'
 import { PlantTile } from '@/components/PlantTile'
@@ -9,6 +10,7 @@ import { Tap } from '@/components/ui/Tap'
 import { Text } from '@/components/ui/Text'
 import { t } from '@/i18n'
 import { routes } from '@/navigation/routes'
+import { useColors } from '@/theme/useColors'
 import { useQuickCare } from '../useQuickCare'
 import { SoilAnswers } from './SoilAnswers'
 
@@ -26,6 +28,7 @@ function useHasSettled(plantId: string) {
 
 function NextPlant({ care, count }: { care: PlantCare; count: number }) {
   const { plant } = care
+  const colors = useColors()
   const quickCare = useQuickCare(care)
   const hasSettled = useHasSettled(plant.id)
   const feel = t(`species:${plant.speciesId}.feel`)
@@ -35,7 +38,14 @@ function NextPlant({ care, count }: { care: PlantCare; count: number }) {
   }
 
   return (
-    <View className="gap-3 rounded-card bg-primary-tint p-3">
+    <View className="gap-3 overflow-hidden rounded-card border border-primary-tint p-3">
+      <LinearGradient
+        colors={[colors['primary-tint'], colors.fill]}
+        locations={[0.3, 1]}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 1 }}
+        style={StyleSheet.absoluteFill}
+      />
       <FadeIn key={plant.id}>
         <Tap
           role="button"

@@ -63,7 +63,9 @@ export function TodoRow({ care, todo }: { care: PlantCare; todo: Todo }) {
       <View className="flex-row items-center gap-3">
         <IconDisc {...TASK_EMBLEMS[type]} />
         <TextBeside control={buttons}>
-          <Text variant="strong">{task}</Text>
+          <Text variant="strong" numberOfLines={3}>
+            {task}
+          </Text>
           {late > 0 && (
             <Text variant="caption" color={isChore(type) ? 'muted' : 'danger'}>
               {t('tasks:late', { count: late })}
