@@ -7,3 +7,17 @@ jest.mock('react-native-worklets', () =>
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 )
+
+// A warning on the console fails the test that caused it.
+let warnings = []
+beforeEach(() => {
+  warnings = []
+  for (const level of ['warn', 'error']) {
+    jest.spyOn(console, level).mockImplementation((...parts) => {
+      warnings.push(parts.join(' '))
+    })
+  }
+})
+afterEach(() => {
+  if (warnings.length > 0) throw new Error(warnings.join('\n\n'))
+})
