@@ -90,6 +90,15 @@ describe('editing a plant', () => {
     ])
   })
 
+  it('keeps the location it was added with', async () => {
+    const app = launch(phoneOn('2027-04-01'))
+    const id = await app.addPlant(newPlant({ locationLabel: 'Kitchen' }))
+
+    const { plant } = await app.editPlant(id, { nickname: 'Ivy' })
+
+    expect(plant.locationLabel).toBe('Kitchen')
+  })
+
   it('adds nothing to its story for a rename', async () => {
     const care = await launch(phoneWithLeafy()).editPlant('leafy', {
       nickname: 'Ivy',

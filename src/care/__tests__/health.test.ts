@@ -97,6 +97,10 @@ describe('with water due on 8 April', () => {
     expect(healthOn('2027-04-10', [reading('2027-04-09', 'dry')])).toBe(70)
   })
 
+  it('loses 3 again the day after soil is found dry and left', () => {
+    expect(healthOn('2027-04-11', [reading('2027-04-09', 'dry')])).toBe(67)
+  })
+
   it('loses 3 for a day on which water was skipped', () => {
     expect(healthOn('2027-04-10', [skipped('2027-04-09', 'water')])).toBe(67)
   })

@@ -121,6 +121,13 @@ describe('the next milestone', () => {
     expect(nextOn('2027-04-20', cutting, upTo20).from).toBe('2027-04-24')
   })
 
+  it('counts on a check-in today if there has been none', () => {
+    const cutting = spiderPlant({ stage: 'rooting' })
+    const stillAt0 = [edit('2027-04-01', { waterEveryDays: 30 })]
+
+    expect(nextOn('2027-04-20', cutting, stillAt0).from).toBe('2027-04-24')
+  })
+
   it('is today for a plant that only waits for a check-in', () => {
     const cutting = spiderPlant({ stage: 'rooting' })
     const upTo100 = dailyCheckIns('2027-04-01', 14, { newGrowth: true })
@@ -132,6 +139,12 @@ describe('the next milestone', () => {
     const downTo40 = overwaterings('2027-04-01', 3)
 
     expect(nextOn('2027-04-01', pothos(), downTo40)).toEqual({ kind: 'paused' })
+  })
+
+  it('is not paused at health 50', () => {
+    const downTo50 = overwaterings('2027-04-01', 2)
+
+    expect(nextOn('2027-04-01', pothos(), downTo50).kind).toBe('stage')
   })
 
   it('is not paused under health 50 once growth is at 100', () => {
@@ -148,6 +161,14 @@ describe('the next milestone', () => {
       kind: 'streak',
       from: '2027-05-01',
     })
+  })
+
+  it('is today for a streak that only waits for a check-in', () => {
+    const next = nextOn('2027-05-03', zzPlant({ stage: 'mature' }), [
+      watering('2027-04-21'),
+    ])
+
+    expect(next).toEqual({ kind: 'streak', from: '2027-05-03' })
   })
 
   it('is fully grown for a mature plant that has its streak', () => {

@@ -56,6 +56,14 @@ describe('the coming tasks', () => {
     expect(comingDayOf('feed', care)).toBe('2027-05-03')
   })
 
+  it('put off until tomorrow a chore that is over today’s limit', () => {
+    const threeHandled = checkIn({ leaf: 'good', actions: ['fed', 'rotated'] })
+
+    const care = careOn('2027-04-01', monstera(), [threeHandled])
+
+    expect(comingDayOf('wipe', care)).toBe('2027-04-02')
+  })
+
   it('leave out a feed that would fall in winter', () => {
     const care = careOn('2027-10-20', monstera({ addedOn: '2027-10-20' }))
 

@@ -38,6 +38,10 @@ describe('with a report of snow in the dark at 07:00', () => {
     expect(skyAt(at('07:00'), silent).isDaylight).toBe(true)
   })
 
+  it('shows snow at once', () => {
+    expect(skyAt(at('07:00'), report).condition).toBe('snow')
+  })
+
   it('shows snow for 12 hours', () => {
     expect(skyAt(at('18:59'), report).condition).toBe('snow')
   })

@@ -1,4 +1,12 @@
-import { careOn, edit, pothos, reading, watering, zzPlant } from 'test/builders'
+import {
+  careOn,
+  edit,
+  plantOf,
+  pothos,
+  reading,
+  watering,
+  zzPlant,
+} from 'test/builders'
 import { soilDueDays } from '../soil'
 
 describe('wet soil', () => {
@@ -58,6 +66,14 @@ describe('slightly damp soil', () => {
     const care = careOn('2027-04-07', pothos(), [reading('2027-04-07', 'damp')])
 
     expect(care.checkDueDay).toBe('2027-04-08')
+  })
+
+  it('is checked again the next day on a peace lily too', () => {
+    const care = careOn('2027-04-05', plantOf('peace-lily'), [
+      reading('2027-04-05', 'damp'),
+    ])
+
+    expect(care.checkDueDay).toBe('2027-04-06')
   })
 
   it('is checked again in two days on a plant that likes it dry', () => {

@@ -46,6 +46,12 @@ describe('with no last-watered date', () => {
     expect(soilDueDays(state).water).toBe('2027-04-08')
   })
 
+  it('waters later still when the soil is found wet', () => {
+    const care = careOn('2027-04-08', plant, [reading('2027-04-08', 'wet')])
+
+    expect(soilDueDays(care.state).water).toBe('2027-04-11')
+  })
+
   it('waters at once when the soil is found dry', () => {
     const care = careOn('2027-04-02', plant, [reading('2027-04-02', 'dry')])
 

@@ -65,6 +65,10 @@ describe('with the check due on 7 April', () => {
 })
 
 describe('a due chore', () => {
+  it('is offered on its due day', () => {
+    expect(openOn('2027-04-15', pothos())).toContain('rotate')
+  })
+
   it('is offered each day until it is handled', () => {
     expect(careOn('2027-04-05', pothos()).tasks).toMatchObject([
       { type: 'inspect', dueDay: '2027-04-01' },
