@@ -1,12 +1,11 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { renderRouter } from 'expo-router/testing-library'
-import { Platform } from 'react-native'
+import { BackHandler, Platform } from 'react-native'
 import { toast } from 'sonner-native'
 import { ServicesContext } from '@/contexts/ServicesContext'
 
-const openAndroidPicker = jest.fn()
-DateTimePickerAndroid.open = openAndroidPicker
+const listenForBack = jest.spyOn(BackHandler, 'addEventListener')
 
 /** Lets time pass. By default it is enough for the next tap to be a new one. */
 export async function wait(ms = 600) {
@@ -56,17 +55,22 @@ export async function setClock(phone, day, time) {
   await wait()
 }
 
+/** Android offers the press to the latest listener first. */
+export async function pressAndroidBack() {
+  await act(() => listenForBack.mock.lastCall[1]())
+  await wait()
+}
+
 /** Answers the system's date or time picker, which must be open. */
 export async function pick(date) {
   if (Platform.OS === 'android') {
-    await act(() => openAndroidPicker.mock.lastCall[0].onValueChange({}, date))
+    const [dialog] = DateTimePickerAndroid.open.mock.lastCall
+    await act(() => dialog.onValueChange({}, date))
     return wait()
   }
   const [wheel] = screen.container.queryAll(
-    ({ type }) => type === 'RNDateTimePicker',
+    ({ type }) => type === 'DateTimePicker',
   )
-  await fireEvent(wheel, 'change', {
-    nativeEvent: { timestamp: date.getTime() },
-  })
+  await fireEvent(wheel, 'valueChange', {}, date)
   await tap('Done')
 }

@@ -7,6 +7,11 @@ jest.mock('react-native-worklets', () =>
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 )
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}))
 
 // A warning on the console fails the test that caused it.
 let warnings = []

@@ -59,5 +59,6 @@ export function useForm<Draft extends object>(initial: Draft) {
       onCancel={() => setAskedExit(null)}
     />
   )
-  return { draft, change, submit, error, setError, leaveDialog }
+  const reset = () => setDraft(untouched)
+  return { draft, change, reset, submit, error, setError, leaveDialog }
 }

@@ -20,7 +20,7 @@ import { RhythmField } from './components/RhythmField'
 function EditPlant({ care: { plant, state } }: { care: PlantCare }) {
   const garden = useGarden()
   const { editPlant } = useActions()
-  const { draft, change, submit, error, leaveDialog } = useForm({
+  const { draft, change, reset, submit, error, leaveDialog } = useForm({
     nickname: plant.nickname,
     locationLabel: plant.locationLabel ?? '',
     speciesId: plant.speciesId,
@@ -77,7 +77,7 @@ function EditPlant({ care: { plant, state } }: { care: PlantCare }) {
             onChange={(waterEveryDays) => change({ waterEveryDays })}
           />
         </View>
-        <DeletePlant plant={plant} />
+        <DeletePlant plant={plant} onConfirm={reset} />
       </FormBody>
       {leaveDialog}
     </View>

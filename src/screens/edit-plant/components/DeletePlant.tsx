@@ -9,12 +9,19 @@ import { useActions } from '@/hooks/useGarden'
 import { t } from '@/i18n'
 import { routes } from '@/navigation/routes'
 
-export function DeletePlant({ plant: { id, nickname } }: { plant: Plant }) {
+interface Props {
+  plant: Plant
+  /** Lets the form drop its unsaved changes, so that it can be left. */
+  onConfirm(): void
+}
+
+export function DeletePlant({ plant: { id, nickname }, onConfirm }: Props) {
   const { deletePlant } = useActions()
   const [isAsking, setAsking] = useState(false)
 
   async function remove() {
     setAsking(false)
+    onConfirm()
     await deletePlant(id)
     router.dismissTo(routes.garden)
     showNote('done', t('plantForm:delete.done', { nickname }))
