@@ -37,7 +37,7 @@ function choreTasks(
   isSoilDay: boolean,
 ): DueTask[] {
   const mayFeed = isSoilDay && !feedHold(state, today, seasons)
-  const handled = chores.filter(
+  const handled = CHORES.filter(
     (chore) => choreCadence(state, chore) && state.handledOn[chore] === today,
   )
   return chores
