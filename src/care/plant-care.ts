@@ -1,6 +1,6 @@
+import { stateOn } from './bookmark'
 import { isChore } from './chores'
 import type { Day } from './day'
-import { replay } from './replay'
 import { soilDueDays } from './soil'
 import type { CareState } from './state'
 import {
@@ -50,7 +50,7 @@ export function careOn(
 ): PlantCare {
   const { start, edits, ...details } = story.record
   const today = todayFor(story, phoneDay)
-  const state = replay(story, today)
+  const state = stateOn(story, today)
   const marksToday = story.marks.filter((mark) => mark.localDay === today)
   const marked = marksToday.map((mark) => mark.type)
 

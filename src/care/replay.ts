@@ -28,8 +28,13 @@ export interface Step {
 function afterCheckIn(state: CareState, checkIn: CheckIn): CareState {
   const { actions, leaf, localDay } = checkIn
   const health = healthAfterCheckIn(state.health, checkIn)
+  // Every field is named: without a JIT, a spread here doubles a replay's time.
   return {
-    ...state,
+    addedOn: state.addedOn,
+    species: state.species,
+    stage: state.stage,
+    stageEnteredAt: state.stageEnteredAt,
+    waterEveryDays: state.waterEveryDays,
     health,
     stageProgress: progressAfter(state, checkIn, health),
     soil: soilAfter(state, checkIn),
@@ -69,14 +74,25 @@ function apply(state: CareState, event: Step['event']): CareState {
   }
 }
 
-/** Reads a story from its first day, and tells where the plant stands today. */
+/** A place in a story: the day reached, and where the plant then stood. */
+export interface Place {
+  day: Day
+  state: CareState
+}
+
+export const firstPlace = ({ record }: PlantStory): Place => ({
+  day: record.start.addedOn,
+  state: startingState(record.start),
+})
+
+/** Reads on through `events`, which are in order, up to the day `until`. */
 export function replay(
-  story: PlantStory,
-  today: Day,
+  from: Place,
+  events: StoryEvent[],
+  until: Day,
   onStep?: (step: Step) => void,
-): CareState {
-  let state = startingState(story.record.start)
-  let day = state.addedOn
+): Place {
+  let { state, day } = from
 
   const take = (event: Step['event']) => {
     const before = state
@@ -89,17 +105,17 @@ export function replay(
     day = morning
   }
 
-  for (const event of eventsOf(story)) {
-    if (event.localDay > today) break
+  for (const event of events) {
+    if (event.localDay > until) break
     waitUntil(event.localDay)
     take(event)
   }
-  waitUntil(today)
-  return state
+  waitUntil(until)
+  return { state, day }
 }
 
 export function stepsOf(story: PlantStory, today: Day): Step[] {
   const steps: Step[] = []
-  replay(story, today, (step) => steps.push(step))
+  replay(firstPlace(story), eventsOf(story), today, (step) => steps.push(step))
   return steps
 }

@@ -9,9 +9,8 @@ import {
   logKey,
   plantIdIn,
 } from './keys'
+import { areCheckIns, areMarks } from './log-guards'
 import {
-  areCheckIns,
-  areMarks,
   areStagesReached,
   type Guard,
   hasNickname,

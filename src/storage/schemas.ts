@@ -1,15 +1,7 @@
 import * as Schema from 'effect/Schema'
 import { isDay, isTimeOfDay } from '@/care/day'
 import { LIMITS } from '@/care/problems'
-import {
-  CARE_ACTIONS,
-  LEAF_CONDITIONS,
-  SEASONS,
-  SOILS,
-  SPECIES_IDS,
-  STAGES,
-  TASK_TYPES,
-} from '@/care/vocabulary'
+import { SEASONS, SPECIES_IDS, STAGES } from '@/care/vocabulary'
 
 export const Day = Schema.declare(isDay)
 export const TimeOfDay = Schema.declare(isTimeOfDay)
@@ -49,26 +41,6 @@ const PlantRecord = Schema.Struct({
   edits: Schema.Array(PlantEdit),
 })
 
-const CheckIn = Schema.Struct({
-  kind: Schema.Literal('checkIn'),
-  ...dated,
-  plantId: Schema.String,
-  at: Schema.String,
-  soil: Schema.Literals(SOILS),
-  actions: Schema.Array(Schema.Literals(CARE_ACTIONS)),
-  leaf: Schema.NullOr(Schema.Literals(LEAF_CONDITIONS)),
-  newGrowth: Schema.Boolean,
-  note: MaybeText,
-})
-
-const TaskMark = Schema.Struct({
-  kind: Schema.Literal('mark'),
-  ...dated,
-  at: Schema.String,
-  type: Schema.Literals(TASK_TYPES),
-  status: Schema.Literals(['done', 'skipped']),
-})
-
 const StageReached = Schema.Struct({
   kind: Schema.Literal('stageReached'),
   ...dated,
@@ -87,8 +59,6 @@ const Settings = Schema.Struct({
 export const isByPlant = Schema.is(Schema.Record(Schema.String, Schema.Unknown))
 export const isPlantRecord = Schema.is(PlantRecord)
 export const hasNickname = Schema.is(Schema.Struct({ nickname: Schema.String }))
-export const areCheckIns = Schema.is(Schema.Array(CheckIn))
-export const areMarks = Schema.is(Schema.Array(TaskMark))
 export const areStagesReached = Schema.is(Schema.Array(StageReached))
 export const isSettings = Schema.is(Settings)
 
