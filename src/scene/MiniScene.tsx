@@ -1,9 +1,10 @@
-import { memo } from 'react'
+import { memo, useDeferredValue } from 'react'
 import { View } from 'react-native'
 import Svg from 'react-native-svg'
 import type { SpeciesId, Stage } from '@/care/vocabulary'
 import { Pieces } from './paper/Pieces'
 import { viewBoxOf } from './paper/piece'
+import { SPECIES_ART } from './species'
 import { tileOf } from './tile'
 
 interface Props {
@@ -21,7 +22,13 @@ export const MiniScene = memo(function MiniScene({
   size,
   needsAttention = false,
 }: Props) {
-  const { box, pieces } = tileOf(speciesId, stage, needsAttention)
+  const look = { speciesId, stage, needsAttention }
+  // A first drawing can take longer than a frame, so the screen shows first.
+  const key = JSON.stringify(look)
+  const hasWaited =
+    useDeferredValue(key, tileOf.isDrawn(look) ? key : '') === key
+  const tile = hasWaited || tileOf.isDrawn(look) ? tileOf(look) : null
+
   return (
     <View
       aria-hidden
@@ -29,13 +36,16 @@ export const MiniScene = memo(function MiniScene({
         width: size,
         height: size,
         borderRadius: size * CORNER_SHARE,
+        backgroundColor: SPECIES_ART[speciesId].backdrop,
         overflow: 'hidden',
         pointerEvents: 'none',
       }}
     >
-      <Svg width={size} height={size} viewBox={viewBoxOf(box)}>
-        <Pieces pieces={pieces} />
-      </Svg>
+      {tile && (
+        <Svg width={size} height={size} viewBox={viewBoxOf(tile.box)}>
+          <Pieces pieces={tile.pieces} />
+        </Svg>
+      )}
     </View>
   )
 })

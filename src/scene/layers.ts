@@ -12,9 +12,6 @@ export const LAYER_OF_STAGE = {
 export const stagesUpTo = (stage: Stage) =>
   STAGES.slice(0, STAGES.indexOf(stage) + 1)
 
-export const stageAfter = (stage: Stage): Stage | undefined =>
-  STAGES[STAGES.indexOf(stage) + 1]
-
 export const hasReached = (stage: Stage, goal: Stage) =>
   STAGES.indexOf(stage) >= STAGES.indexOf(goal)
 

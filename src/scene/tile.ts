@@ -1,4 +1,3 @@
-import type { SpeciesId, Stage } from '@/care/vocabulary'
 import {
   type Box,
   boxAround,
@@ -6,6 +5,7 @@ import {
   type Piece,
   squareAround,
 } from './paper/piece'
+import { remembered } from './paper/remembered'
 import { arch, slab } from './paper/shapes'
 import { drawPlant, type PlantLook } from './plant/draw-plant'
 import { FOOT } from './plant/vessels'
@@ -21,19 +21,7 @@ const MARGIN = 0.05
 const GLASS_MARGIN = 0.09
 const SILL_TOP = FOOT - 7
 
-// A recycled list cell asks for another plant's tile in the middle of a scroll.
-const drawn = new Map<string, Tile>()
-
-export function tileOf(
-  speciesId: SpeciesId,
-  stage: Stage,
-  needsAttention: boolean,
-) {
-  const key = `${speciesId} ${stage} ${needsAttention}`
-  const tile = drawn.get(key) ?? drawTile({ speciesId, stage, needsAttention })
-  drawn.set(key, tile)
-  return tile
-}
+export const tileOf = remembered(JSON.stringify, drawTile)
 
 function drawTile(look: PlantLook): Tile {
   const plant = drawPlant(look)

@@ -1,4 +1,5 @@
 import { curvesOf, type Point, pointAt } from './path'
+import { remembered } from './remembered'
 
 /** One piece of coloured paper. A drawing is a list of them, back to front. */
 export interface Piece {
@@ -48,28 +49,33 @@ export function attributesOf({ path, color, opacity, width, shift }: Piece) {
   } as const
 }
 
+const boxOfPath = remembered(String, (path: string): Box => {
+  const points = curvesOf(path)
+    .flat()
+    .flatMap((curve) => [curve[0], pointAt(curve, 0.5), curve[3]])
+  const xs = points.map((point) => point[0])
+  const ys = points.map((point) => point[1])
+  return {
+    left: Math.min(...xs),
+    top: Math.min(...ys),
+    right: Math.max(...xs),
+    bottom: Math.max(...ys),
+  }
+})
+
 export function boxAround(pieces: Piece[]): Box {
-  const box = {
-    left: Infinity,
-    top: Infinity,
-    right: -Infinity,
-    bottom: -Infinity,
+  const edges = (side: keyof Box, outwards: number) =>
+    pieces
+      .filter(({ isDetail }) => !isDetail)
+      .map(
+        ({ path, width = 0 }) => boxOfPath(path)[side] + (outwards * width) / 2,
+      )
+  return {
+    left: Math.min(...edges('left', -1)),
+    top: Math.min(...edges('top', -1)),
+    right: Math.max(...edges('right', 1)),
+    bottom: Math.max(...edges('bottom', 1)),
   }
-  for (const { path, width = 0, isDetail } of pieces) {
-    if (isDetail) continue
-    const include = (point: Point) => {
-      box.left = Math.min(box.left, point[0] - width / 2)
-      box.top = Math.min(box.top, point[1] - width / 2)
-      box.right = Math.max(box.right, point[0] + width / 2)
-      box.bottom = Math.max(box.bottom, point[1] + width / 2)
-    }
-    for (const curve of curvesOf(path).flat()) {
-      include(curve[0])
-      include(pointAt(curve, 0.5))
-      include(curve[3])
-    }
-  }
-  return box
 }
 
 export const viewBoxOf = ({ left, top, right, bottom }: Box) =>

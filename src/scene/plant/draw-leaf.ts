@@ -7,6 +7,7 @@ import {
   step,
 } from '../paper/path'
 import { cut, type Piece } from '../paper/piece'
+import { remembered } from '../paper/remembered'
 import { DROP, stamp } from '../paper/shapes'
 import { hasStalk, type Leaf } from './parts'
 
@@ -50,7 +51,7 @@ export function stalkOf(leaf: Leaf) {
   return `M${print(foot)}Q${print(knee, baseOf(leaf))}`
 }
 
-export function drawBlade(leaf: Leaf): [whole: Piece, darkHalf: Piece] {
+function cutBlade(leaf: Leaf): [whole: Piece, darkHalf: Piece] {
   const { shape, tone } = leaf
   const place = placer(leaf)
   return [
@@ -65,13 +66,17 @@ export const drawEdge = ({ path }: Piece, light: Light): Piece => ({
   isDetail: true,
 })
 
-export const drawMarkings = (leaf: Leaf): Piece[] =>
+const cutMarkings = (leaf: Leaf): Piece[] =>
   (leaf.shape.markings?.(leaf.tone) ?? []).map((piece) => ({
     ...piece,
     isDetail: true,
     path: bendPath(piece.path, placer(leaf)),
     width: piece.width && (piece.width * leaf.length) / SHAPE_LENGTH,
   }))
+
+// A leaf never moves, so its later stages and its tiles all share one drawing.
+export const drawBlade = remembered(JSON.stringify, cutBlade)
+export const drawMarkings = remembered(JSON.stringify, cutMarkings)
 
 export function drawDroplet(leaf: Leaf): Piece[] {
   const [x, y] = placer(leaf)([1, -46])
