@@ -12,12 +12,19 @@ export const MOST_CHARACTERS: Record<Kind, number> = { brief: 400, voice: 140 }
 
 // These err on the side of refusing: the template is always there instead.
 const OFF_LIMITS = [
+  // Pesticides and home-made sprays
   /\w+icid(e|al)|neem|pyrethr|permethrin|imidacloprid|spinosad|malathion/i,
-  /peroxide|bleach|alcohol|systemic|horticultural oil|\bdos(e|age|ing)/i,
-  /\d\s*(ml|mg|g|oz|tsp|tbsp|ppm|drops?)\b|spoon|millilit|milligram/i,
-  /medic|remed(y|ies)|\bcures?\b|ingest|swallow|vomit|antidote|poison/i,
-  /\b(skin|rash|wounds?|sunburns?|gel|doctor|vet|pills?|tablets?)\b/i,
-  /aspirin|ibuprofen|paracetamol|antihistamine|digesti|\b(treat|soothe|heal)s?\b.*\bburn/i,
+  /peroxide|bleach|alcohol|systemic|sul(ph|f)ur|vinegar|soap|\boils?\b|bug spray/i,
+  // Doses
+  /\d\s*(ml|mg|g|oz|tsp|tbsp|ppm|drops?)\b|spoon|capful|millilit|grams?\b/i,
+  /\bdos(e|age|ing)|\bper (lit|gallon|quart)|% solution/i,
+  // Medicine and the body
+  /medic|remed(y|ies)|\bcures?\b|ingest|swallow|vomit|antidote|poison|digesti/i,
+  /\b(skin|rash|wounds?|sunburns?|gel|sap|juice|eat|blood|pain|cough|fever)\b/i,
+  /\b(doctor|vet|pills?|tablets?|a burn|burns|(head|stomach|tooth)?aches?)\b/i,
+  /aspirin|ibuprofen|paracetamol|antihistamine/i,
+  // Markdown, and the model talking about itself
+  /[*#`]|\bas an ai\b|language model|\bcan(not|['’]t) (help with|assist)/i,
 ]
 
 /** Holds nothing that the owner typed, so their text cannot steer the model. */

@@ -55,12 +55,23 @@ describe('the model’s text', () => {
     expect(fitToShow('brief', text)).toBeNull()
   })
 
+  it.each(['**Water** me', 'I cannot help with that request.'])(
+    'is refused when it is not the plant speaking plainly: %s',
+    (text) => {
+      expect(fitToShow('voice', text)).toBeNull()
+    },
+  )
+
   it.each([
     'Spray it with an insecticide.',
     'Wipe the leaves with neem oil.',
     'Add 5 ml of soap to a litre of water.',
     'Use a teaspoon a week.',
     'Double the dose if they return.',
+    'Mix a 2% soap solution and spray weekly.',
+    'Use 5 grams of sulphur per litre.',
+    'Use two capfuls of bug spray.',
+    'Add three drops of tea tree oil to kill mites.',
   ])('is refused when it doses: %s', (text) => {
     expect(fitToShow('brief', text)).toBeNull()
   })
@@ -70,6 +81,9 @@ describe('the model’s text', () => {
     'Rub my gel on your skin.',
     'I am an old remedy for coughs.',
     'If swallowed, drink milk.',
+    'Rub my sap on a burn.',
+    'Eat a leaf to ease your headache.',
+    'Drink aloe juice to lower blood sugar.',
   ])('is refused when it is medical: %s', (text) => {
     expect(fitToShow('voice', text)).toBeNull()
   })
