@@ -26,7 +26,7 @@ const VARIANTS = {
   caption: type(12, 16, 'medium'),
   caps: {
     ...type(12, 16, 'bold'),
-    letterSpacing: 0.8,
+    letterSpacing: 0.5,
     textTransform: 'uppercase',
   },
 } as const

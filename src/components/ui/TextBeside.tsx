@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { useWindowDimensions, View } from 'react-native'
 
-const NARROWEST_TEXT = 112
+const NARROWEST_TEXT = 100
 
 /** Text with a control beside it, or under it once the text needs the room. */
 export function TextBeside({

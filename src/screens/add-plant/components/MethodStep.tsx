@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import type { SpeciesId } from '@/care/vocabulary'
 import { FormBody } from '@/components/FormBody'
 import { Icon, type IconName } from '@/components/ui/Icon'
@@ -50,6 +50,7 @@ function Method({ icon, title, line, children, ...props }: MethodProps) {
 }
 
 export function MethodStep({ flow }: StepProps) {
+  const { width } = useWindowDimensions()
   const { vision, isOffline } = useServices()
 
   async function chooseScan() {
@@ -90,7 +91,7 @@ export function MethodStep({ flow }: StepProps) {
               key={id}
               speciesId={id}
               stage="mature"
-              size={index === 1 ? 120 : 76}
+              size={width * (index === 1 ? 0.3 : 0.19)}
             />
           ))}
         </Method>

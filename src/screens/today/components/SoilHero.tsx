@@ -52,9 +52,9 @@ function NextPlant({ care, count }: { care: PlantCare; count: number }) {
           label={t('today:hero.label', { nickname: plant.nickname })}
           hint={feel}
           onPress={() => router.push(routes.plant(plant.id))}
-          className="flex-row items-center gap-4"
+          className="flex-row items-center gap-3"
         >
-          <PlantTile plant={plant} size={104} />
+          <PlantTile plant={plant} size={96} />
           <View className="flex-1">
             <Text variant="caps" color="primary">
               {count > 1
