@@ -50,6 +50,14 @@ export async function tap(...names) {
 export const type = (label, text) =>
   fireEvent.changeText(screen.getByLabelText(label), text)
 
+/** From an empty Today to the new plant's page, by hand and at leafing. */
+export async function addFirstPothos(nickname) {
+  await tap('Add your first plant', 'Manual')
+  await tap('Pothos', 'Next', 'Leafing', 'Next')
+  await type('Nickname', nickname)
+  await tap('Save plant')
+}
+
 export async function setClock(phone, day, time) {
   await act(() => phone.clock.set(day, time))
   await wait()

@@ -3,7 +3,7 @@ import { type MemoryStore, memoryStore } from 'dev/stand-ins/memory-store'
 /** Android writes a longer value without complaint, and cannot read it back. */
 const ROW_LIMIT_BYTES = 2 * 1024 * 1024
 
-export interface FallibleStore extends MemoryStore {
+interface FallibleStore extends MemoryStore {
   /** Every `setItem` rejects. Removing still works, as on a full disk. */
   isFull: boolean
   /** Every `getAllKeys` and `getItem` rejects. */

@@ -1,4 +1,4 @@
-import { openApp, setClock, tap, type } from 'test/app'
+import { addFirstPothos, openApp, setClock, tap } from 'test/app'
 import { phoneOn } from 'test/launch'
 import { httpVision } from '@/services/http/vision'
 import { httpWeather } from '@/services/http/weather'
@@ -14,16 +14,8 @@ it('makes no request and asks for no camera or location in daily use', async () 
   }
   await openApp(phone)
 
-  await tap(
-    'Add your first plant',
-    'Manual',
-    'Pothos',
-    'Next',
-    'Leafing',
-    'Next',
-  )
-  await type('Nickname', 'Leafy')
-  await tap('Save plant', 'Check in', 'Dry', 'Watered', 'Save check-in')
+  await addFirstPothos('Leafy')
+  await tap('Check in', 'Dry', 'Watered', 'Save check-in')
   await tap('History', 'Back', 'Edit', 'Back', 'Back', 'Garden', 'Settings')
   await setClock(phone, '2027-04-08')
 

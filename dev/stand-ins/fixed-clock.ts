@@ -2,7 +2,7 @@ import { type Day, dateAt, momentOf, type TimeOfDay } from '@/care/day'
 import type { Clock } from '@/services/types'
 import { listeners } from './listeners'
 
-export interface FixedClock extends Clock {
+interface FixedClock extends Clock {
   /** Keeps the time of day unless given another. */
   set(day: Day, time?: TimeOfDay): void
 }

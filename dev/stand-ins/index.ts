@@ -49,7 +49,3 @@ export function standInServices<C extends Clock>(clock: C) {
     weather: standInWeather(),
   } satisfies Services & { phone: StandInPhone }
 }
-
-export type StandInServices<C extends Clock = Clock> = ReturnType<
-  typeof standInServices<C>
->

@@ -3,7 +3,7 @@ import type { Locator } from '@/services/types'
 // Unrounded, as a phone gives it: rounding is the app's job.
 const PARIS = { lat: 48.856613, lon: 2.352222 }
 
-export interface StandInLocator extends Locator {
+interface StandInLocator extends Locator {
   allowed: boolean
   /** What the owner says when asked. */
   answer: 'grant' | 'deny'

@@ -9,7 +9,7 @@ import { listeners } from './listeners'
 /** iOS drops any more than this without a word. */
 const MAX_PENDING = 64
 
-export interface StandInNotifier extends Notifier {
+interface StandInNotifier extends Notifier {
   permission: Permission
   /** What the owner says when asked. */
   answer: 'grant' | 'deny'

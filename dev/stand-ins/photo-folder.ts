@@ -1,6 +1,6 @@
 import type { PhotoFolder } from '@/services/types'
 
-export interface MemoryPhotoFolder extends PhotoFolder {
+interface MemoryPhotoFolder extends PhotoFolder {
   /** Base64 JPEGs by file name. */
   files: Map<string, string>
 }

@@ -1,7 +1,7 @@
 import type { PhotoPicker, PhotoSource } from '@/services/types'
 import monstera from './monstera-photo.json'
 
-export interface StandInPhotoPicker extends PhotoPicker {
+interface StandInPhotoPicker extends PhotoPicker {
   outcome: 'photo' | 'cancelled' | 'denied'
   asked: PhotoSource[]
 }

@@ -2,7 +2,7 @@ import { addDays, type Day, momentOf, type TimeOfDay } from '@/care/day'
 import type { Clock } from '@/services/types'
 import { listeners } from './listeners'
 
-export interface ShiftedClock extends Clock {
+interface ShiftedClock extends Clock {
   moveDays(count: number): void
   setTime(time: TimeOfDay): void
   reset(): void

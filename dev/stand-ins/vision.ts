@@ -7,7 +7,7 @@ const RESULTS = {
   unsupported: { speciesId: null, confidence: 0.88, stage: 'established' },
 } satisfies Record<string, ScanResult>
 
-export interface StandInVision extends Vision {
+interface StandInVision extends Vision {
   outcome: keyof typeof RESULTS | 'timeout' | 'error'
   requests: number
 }

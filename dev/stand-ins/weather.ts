@@ -2,7 +2,7 @@ import type { WeatherCondition } from '@/care/vocabulary'
 import type { Coordinates, WeatherSource } from '@/services/types'
 import { neverAnswer } from './never-answer'
 
-export interface StandInWeather extends WeatherSource {
+interface StandInWeather extends WeatherSource {
   outcome: WeatherCondition | 'slow' | 'offline' | 'outOfCoverage'
   isDaylight: boolean | null
   requests: Coordinates[]

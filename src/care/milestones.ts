@@ -7,7 +7,7 @@ import type { Stage } from './vocabulary'
 
 const STREAK_DAYS = 30
 
-export type NextMilestone =
+type NextMilestone =
   | { kind: 'stage'; stage: Stage; from: Day }
   | { kind: 'streak'; from: Day }
   | { kind: 'paused' | 'fullyGrown' }

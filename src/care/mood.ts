@@ -5,8 +5,7 @@ import { isWinter } from './seasons'
 
 const ABOUT_TO_GROW_FROM = 85
 
-export type Mood =
-  'thirsty' | 'recovering' | 'aboutToGrow' | 'winter' | 'content'
+type Mood = 'thirsty' | 'recovering' | 'aboutToGrow' | 'winter' | 'content'
 
 /** What matters most about a plant today. Its brief and voice follow this. */
 export function moodOf(care: PlantCare): Mood {

@@ -13,7 +13,7 @@ const REPEAT_AFTER = [0, 1, 2, 4, 7, 14, 30]
 /** iOS silently drops requests past 64. */
 const MOST_PENDING = 60
 
-export interface Reminder {
+interface Reminder {
   plantId: string
   day: Day
 }

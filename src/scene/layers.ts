@@ -9,9 +9,6 @@ export const LAYER_OF_STAGE = {
   mature: 'mature',
 } as const satisfies Record<Stage, string>
 
-export const stagesUpTo = (stage: Stage) =>
-  STAGES.slice(0, STAGES.indexOf(stage) + 1)
-
 export const hasReached = (stage: Stage, goal: Stage) =>
   STAGES.indexOf(stage) >= STAGES.indexOf(goal)
 

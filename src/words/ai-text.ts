@@ -8,7 +8,7 @@ import { templateBrief } from './templates'
 
 type Kind = AiPrompt['kind']
 
-export const MOST_CHARACTERS: Record<Kind, number> = { brief: 400, voice: 140 }
+const MOST_CHARACTERS: Record<Kind, number> = { brief: 400, voice: 140 }
 
 // These err on the side of refusing: the template is always there instead.
 const OFF_LIMITS = [

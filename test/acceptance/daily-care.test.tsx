@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native'
-import { control, openApp, setClock, tap, type } from 'test/app'
+import { addFirstPothos, control, openApp, setClock, tap } from 'test/app'
 import {
   dailyCheckIns,
   plantOf,
@@ -22,16 +22,8 @@ it('Acceptance 1: a fresh install offers to add a plant, and has no cards', asyn
 it('Acceptance 2: a plant added by hand is in the Garden at health 70', async () => {
   await openApp(phoneOn('2027-04-01'))
 
-  await tap(
-    'Add your first plant',
-    'Manual',
-    'Pothos',
-    'Next',
-    'Leafing',
-    'Next',
-  )
-  await type('Nickname', 'Leafy')
-  await tap('Save plant', 'Back', 'Garden')
+  await addFirstPothos('Leafy')
+  await tap('Back', 'Garden')
 
   expect(control(/Health/)).toHaveAccessibleName(
     /^Leafy, Pothos, Leafing, Health 70,/,

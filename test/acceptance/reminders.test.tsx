@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native'
-import { openApp, tap, type } from 'test/app'
+import { addFirstPothos, openApp, tap } from 'test/app'
 import { dailyCheckIns, pothos, storyOf } from 'test/builders'
 import { phoneOn } from 'test/launch'
 
@@ -18,16 +18,7 @@ it('Acceptance 11: a deleted plant is gone everywhere, and frees its nickname', 
   await tap('Today')
   expect(screen.queryByText('Check Leafy')).toBeNull()
 
-  await tap(
-    'Add your first plant',
-    'Manual',
-    'Pothos',
-    'Next',
-    'Leafing',
-    'Next',
-  )
-  await type('Nickname', 'Leafy')
-  await tap('Save plant')
+  await addFirstPothos('Leafy')
   expect(screen.getByRole('heading', { name: 'Leafy' })).toBeOnTheScreen()
 })
 

@@ -7,7 +7,7 @@ import {
 } from '@/care/day'
 
 /** Converts between instants and what a wall clock shows. */
-export interface TimeZone {
+interface TimeZone {
   momentAt(epochMs: number): Moment
   epochMsAt(day: Day, time: TimeOfDay): number
 }
