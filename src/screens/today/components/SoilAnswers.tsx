@@ -6,7 +6,7 @@ import { Tap } from '@/components/ui/Tap'
 import { Text } from '@/components/ui/Text'
 import { t } from '@/i18n'
 
-const NARROWEST_ANSWER = 72
+const NARROWEST = { dry: 82, damp: 90, wet: 52 }
 
 interface Props {
   nickname: string
@@ -28,7 +28,7 @@ export function SoilAnswers({ nickname, onAnswer }: Props) {
             label={t('today:answer.label', { answer, nickname })}
             onPress={() => onAnswer(soil)}
             className={`grow items-center justify-center gap-0.5 rounded-row border px-1 py-2.5 ${waters ? 'border-primary bg-primary' : 'border-line bg-card'}`}
-            style={{ flexBasis: NARROWEST_ANSWER * fontScale }}
+            style={{ flexBasis: NARROWEST[soil] * fontScale }}
           >
             <Icon
               name={waters ? 'water-drop' : icon}
