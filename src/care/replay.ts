@@ -9,6 +9,7 @@ import {
   missedDays,
 } from './health'
 import { milestonesAfter, streakStartAfter } from './milestones'
+import { gapsAfter } from './rhythm'
 import { soilAfter } from './soil'
 import { type CareState, startingState } from './state'
 import {
@@ -38,6 +39,7 @@ function afterCheckIn(state: CareState, checkIn: CheckIn): CareState {
     health,
     stageProgress: progressAfter(state, checkIn, health),
     soil: soilAfter(state, checkIn),
+    lastGaps: gapsAfter(state, checkIn),
     handledOn: handledAfter(state, checkIn),
     milestones: milestonesAfter(state, checkIn),
     streakBeganOn: streakStartAfter(state, checkIn),
@@ -69,6 +71,7 @@ function apply(state: CareState, event: Step['event']): CareState {
       return {
         ...state,
         health: healthAfterMissed(state.health, event),
+        soil: { ...state.soil, missedADay: true },
         streakBeganOn: addDays(day, 1),
       }
   }

@@ -1,57 +1,48 @@
 import { likesItDry } from '@/catalog/catalog'
 import { daysBetween } from './day'
-import type { PlantCare } from './plant-care'
 import { LIMITS } from './problems'
-import { type Step, stepsOf } from './replay'
 import { isWatering, waterInterval } from './soil'
+import type { CareState, Gap } from './state'
+import type { CheckIn } from './story'
 
 const SLOW_BY = 2
 const FAST_BY = 3
 
-/** The stretch between two waterings. */
-interface Gap {
-  days: number
-  stayedMoist: boolean
-  missedADay: boolean
-  endedDry: boolean
-}
-
-function gapsIn(steps: Step[]): Gap[] {
-  const gaps: Gap[] = []
-  let missedADay = false
-  for (const { event, before } of steps) {
-    if (event.kind === 'missed') missedADay = true
-    if (event.kind !== 'checkIn' || !isWatering(event)) continue
-
-    const { lastWateredAt, lastWetOn, lastDampOn } = before.soil
-    if (lastWateredAt && lastWateredAt < event.localDay) {
-      gaps.push({
-        days: daysBetween(lastWateredAt, event.localDay),
-        stayedMoist: Boolean(lastWetOn ?? lastDampOn),
-        missedADay,
-        endedDry: event.soil === 'dry',
-      })
-    }
-    missedADay = false
+export function gapsAfter(state: CareState, checkIn: CheckIn): readonly Gap[] {
+  const { lastGaps, soil } = state
+  if (!isWatering(checkIn)) return lastGaps
+  if (!soil.lastWateredAt || soil.lastWateredAt >= checkIn.localDay) {
+    return lastGaps
   }
-  return gaps
+
+  return lastGaps.slice(-1).concat({
+    from: soil.lastWateredAt,
+    to: checkIn.localDay,
+    stayedMoist: Boolean(soil.lastWetOn ?? soil.lastDampOn),
+    missedADay: soil.missedADay,
+    endedDry: checkIn.soil === 'dry',
+  })
 }
+
+const lengthOf = (gap: Gap) => daysBetween(gap.from, gap.to)
 
 /** The rhythm that the soil readings point to, if not the present one. */
-export function rhythmOffer({ story, state, today }: PlantCare): number | null {
-  const [first, second] = gapsIn(stepsOf(story, today)).slice(-2)
+export function rhythmOffer(state: CareState): number | null {
+  const [first, second] = state.lastGaps
   if (!first || !second) return null
 
   const interval = waterInterval(state)
   const isSlow = (gap: Gap) =>
-    gap.days >= interval + SLOW_BY && gap.stayedMoist && !gap.missedADay
+    lengthOf(gap) >= interval + SLOW_BY && gap.stayedMoist && !gap.missedADay
   const isFast = (gap: Gap) =>
-    gap.days <= interval - FAST_BY && gap.endedDry && !likesItDry(state.species)
+    lengthOf(gap) <= interval - FAST_BY &&
+    gap.endedDry &&
+    !likesItDry(state.species)
   if (![first, second].every(isSlow) && ![first, second].every(isFast)) {
     return null
   }
 
-  const mean = Math.round((first.days + second.days) / 2)
+  const mean = Math.round((lengthOf(first) + lengthOf(second)) / 2)
   const days = Math.max(
     LIMITS.shortestRhythm,
     Math.min(LIMITS.longestRhythm, mean),

@@ -15,6 +15,17 @@ export interface SoilState {
   lastWetOn: Day | null
   lastDampOn: Day | null
   firstDryOn: Day | null
+  /** A water task has expired since. */
+  missedADay: boolean
+}
+
+/** The stretch between two waterings. */
+export interface Gap {
+  from: Day
+  to: Day
+  stayedMoist: boolean
+  missedADay: boolean
+  endedDry: boolean
 }
 
 /** Where a plant stands at one point of its story. */
@@ -28,6 +39,8 @@ export interface CareState {
   /** The owner's own rhythm, if they set one. */
   waterEveryDays: number | null
   soil: SoilState
+  /** At most two, the older first. */
+  lastGaps: readonly Gap[]
   lastCheckInOn: Day | null
   /** The last condition that the owner stated. */
   leaf: LeafCondition | null
@@ -42,6 +55,7 @@ export const unreadSoil = (lastWateredAt: Day | null): SoilState => ({
   lastWetOn: null,
   lastDampOn: null,
   firstDryOn: null,
+  missedADay: false,
 })
 
 export function startingState(start: PlantRecord['start']): CareState {
@@ -54,6 +68,7 @@ export function startingState(start: PlantRecord['start']): CareState {
     health: STARTING_HEALTH,
     waterEveryDays: null,
     soil: unreadSoil(start.lastWateredAt),
+    lastGaps: [],
     lastCheckInOn: null,
     leaf: null,
     repottedOn: null,

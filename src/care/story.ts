@@ -84,26 +84,22 @@ function byDayThenSaved(a: Dated, b: Dated) {
   return a.localDay < b.localDay ? -1 : 1
 }
 
+const allEvents = ({ checkIns, marks, record, stagesReached }: PlantStory) =>
+  ([] as StoryEvent[]).concat(checkIns, marks, record.edits, stagesReached)
+
 /** Every event, by local day and then in the order it was saved. */
-export function eventsOf(story: PlantStory): StoryEvent[] {
-  const { checkIns, marks, record, stagesReached } = story
-  return ([] as StoryEvent[])
-    .concat(checkIns, marks, record.edits, stagesReached)
-    .sort(byDayThenSaved)
-}
+export const eventsOf = (story: PlantStory) =>
+  allEvents(story).sort(byDayThenSaved)
 
 export const nextEventId = (story: PlantStory) =>
-  eventsOf(story).reduce((last, { id }) => Math.max(last, id), 0) + 1
+  allEvents(story).reduce((last, { id }) => Math.max(last, id), 0) + 1
 
 /**
  * The phone's date, but never before the plant was added, and tomorrow when
  * the plant already has a record for it, as after a flight west.
  */
 export function todayFor(story: PlantStory, phoneDay: Day): Day {
-  const { checkIns, marks, record, stagesReached } = story
   const tomorrow = addDays(phoneDay, 1)
-  const flewWest = [checkIns, marks, record.edits, stagesReached].some(
-    (events) => events.some((event) => event.localDay === tomorrow),
-  )
-  return later(record.start.addedOn, flewWest ? tomorrow : phoneDay)
+  const flewWest = allEvents(story).some((event) => event.localDay === tomorrow)
+  return later(story.record.start.addedOn, flewWest ? tomorrow : phoneDay)
 }

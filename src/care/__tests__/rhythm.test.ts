@@ -2,7 +2,7 @@ import { careOn, edit, pothos, reading, watering, zzPlant } from 'test/builders'
 import { rhythmOffer } from '../rhythm'
 
 const offerAfter = (events, plant = pothos()) =>
-  rhythmOffer(careOn(events.at(-1).localDay, plant, events))
+  rhythmOffer(careOn(events.at(-1).localDay, plant, events).state)
 
 describe('a 7-day plant that dries slowly', () => {
   const nineDays = [reading('2027-04-07', 'wet'), watering('2027-04-10')]

@@ -1,4 +1,3 @@
-import { useMemo } from 'react'
 import { View } from 'react-native'
 import type { PlantCare } from '@/care/plant-care'
 import { rhythmOffer } from '@/care/rhythm'
@@ -11,7 +10,7 @@ import { t } from '@/i18n'
 
 export function RhythmOffer({ care }: { care: PlantCare }) {
   const { editPlant } = useActions()
-  const days = useMemo(() => rhythmOffer(care), [care])
+  const days = rhythmOffer(care.state)
   if (days === null) return null
 
   const pace = days > waterInterval(care.state) ? 'slower' : 'faster'
