@@ -1,3 +1,6 @@
+// Expo's server reloads with `Promise.withResolvers`, which Node 20 lacks.
+require('@ungap/with-resolvers')
+
 const path = require('node:path')
 const { getDefaultConfig } = require('expo/metro-config')
 const { withNativeWind } = require('nativewind/metro')
