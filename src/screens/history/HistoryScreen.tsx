@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list'
 import { router } from 'expo-router'
 import { useMemo, useState } from 'react'
 import { View } from 'react-native'
@@ -7,6 +6,7 @@ import type { PlantCare } from '@/care/plant-care'
 import { stepsOf } from '@/care/replay'
 import type { StoryEvent } from '@/care/story'
 import { Header } from '@/components/Header'
+import { RowList } from '@/components/ui/RowList'
 import { Text } from '@/components/ui/Text'
 import { t } from '@/i18n'
 import { withPlant } from '@/navigation/withPlant'
@@ -53,11 +53,9 @@ function History({ care }: { care: PlantCare }) {
         subtitle={care.plant.nickname}
         onBack={router.back}
       />
-      <FlashList
+      <RowList
         data={rows}
         renderItem={({ item }) => draw(item)}
-        keyExtractor={(row) => row.key}
-        getItemType={(row) => row.kind}
         contentContainerStyle={{
           paddingHorizontal: 20,
           paddingBottom: bottom + 24,

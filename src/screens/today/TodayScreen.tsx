@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list'
 import { useMemo, useState } from 'react'
 import { View } from 'react-native'
 import type { Day } from '@/care/day'
 import { AddFirstPlant } from '@/components/AddFirstPlant'
+import { RowList } from '@/components/ui/RowList'
 import { useToday } from '@/hooks/useClock'
 import { useGardenCare } from '@/hooks/useGarden'
 import { useSky } from '@/hooks/useSky'
@@ -31,12 +31,9 @@ export function TodayScreen() {
 
   return (
     <TabPage>
-      <FlashList
+      <RowList
         data={hasPlants ? rows : []}
         renderItem={({ item }) => <TodayListRow row={item} />}
-        keyExtractor={(row) => row.key}
-        getItemType={(row) => row.kind}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={useTabPadding()}
         ListHeaderComponent={
           <View className="gap-3 pb-3">
