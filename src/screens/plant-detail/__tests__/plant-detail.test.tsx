@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native'
 import { openApp, setClock, tap } from 'test/app'
-import { checkIn, monstera, pothos, storyOf, watering } from 'test/builders'
+import {
+  checkIn,
+  leaves,
+  monstera,
+  pothos,
+  storyOf,
+  watering,
+} from 'test/builders'
 import { fakeAiWriter } from 'test/fake-ai-writer'
 import { phoneOn } from 'test/launch'
 
@@ -23,6 +30,14 @@ it('turns the scene to night at 20:00 while it is open', async () => {
   expect(
     screen.getByRole('img', { name: /Clear sky, night/ }),
   ).toBeOnTheScreen()
+})
+
+it('names the leaf trouble last seen', async () => {
+  const story = storyOf(pothos(), [leaves('2027-04-02', 'pests')])
+
+  await openLeafy(phoneOn('2027-04-02', [story]))
+
+  expect(screen.getByText('Pests')).toBeOnTheScreen()
 })
 
 it('dates the coming soil check', async () => {

@@ -1,4 +1,5 @@
 import { View } from 'react-native'
+import { leafTrouble } from '@/care/chores'
 import { needsAttention } from '@/care/health'
 import { moodOf } from '@/care/mood'
 import type { PlantCare } from '@/care/plant-care'
@@ -13,13 +14,21 @@ const THRIVING_FROM = 85
 
 function StatusBadge({ care }: { care: PlantCare }) {
   const { health } = care.plant
+  const trouble = leafTrouble(care.state)
   if (needsAttention(health))
     return <Badge hue="danger" text={t('common:needsAttention')} />
   switch (moodOf(care)) {
     case 'thirsty':
       return <Badge hue="water" text={t('plant:status.thirsty')} />
     case 'recovering':
-      return <Badge hue="warning" text={t('plant:status.recovering')} />
+      return (
+        <Badge
+          hue="warning"
+          text={t(
+            trouble ? `checkIn:leaf.${trouble}` : 'plant:status.recovering',
+          )}
+        />
+      )
     default:
       return (
         <Badge
