@@ -11,7 +11,7 @@ module.exports = (projectRoot) =>
     { ...getDefaultConfig(projectRoot), watchFolders: [__dirname] },
     {
       input: path.join(__dirname, 'src/theme/global.css'),
-      configPath: path.join(__dirname, 'tailwind.config.ts'),
+      configPath: path.join(projectRoot, 'tailwind.config.ts'),
       // NativeWind's default of 14 would shrink every size on a phone.
       inlineRem: 16,
       disableTypeScriptGeneration: true,

@@ -8,7 +8,7 @@ const variables = (palette: Record<string, string>) =>
   )
 
 export default {
-  content: { relative: true, files: ['./{src,dev}/**/*.{ts,tsx}'] },
+  content: { relative: true, files: ['./src/**/*.{ts,tsx}'] },
   presets: [require('nativewind/preset')],
   theme: {
     colors: Object.fromEntries(
