@@ -33,6 +33,8 @@ export function RootLayout() {
             position="bottom-center"
             offset={toastOffset}
             visibleToasts={1}
+            // That overlay would hold VoiceOver until the toast has gone.
+            fullWindowOverlay={false}
           />
         </ThemeProvider>
       </KeyboardProvider>

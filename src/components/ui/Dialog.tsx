@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react'
-import { Modal, ScrollView, View } from 'react-native'
+import { ScrollView, View } from 'react-native'
 import { Button } from './Button'
 import { IconDisc, type IconName } from './Icon'
+import { Overlay } from './Overlay'
 import { Text } from './Text'
 
 interface Props {
@@ -12,20 +13,14 @@ interface Props {
 /** Open for as long as it is rendered. */
 export function Dialog({ onCancel, children }: Props) {
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onCancel}
-    >
+    <Overlay onBack={onCancel}>
       <ScrollView
         className="bg-scrim"
         contentContainerClassName="grow justify-center px-4 py-16"
       >
         <View className="gap-2 rounded-panel bg-card p-6 pb-4">{children}</View>
       </ScrollView>
-    </Modal>
+    </Overlay>
   )
 }
 
