@@ -4,10 +4,10 @@ import { View } from 'react-native'
 import { needsAttention } from '@/care/health'
 import type { PlantCare } from '@/care/plant-care'
 import { healthHue } from '@/components/emblems'
+import { HealthBar } from '@/components/HealthBar'
 import { Photo } from '@/components/Photo'
 import { PlantTile } from '@/components/PlantTile'
 import { Badge } from '@/components/ui/Badge'
-import { Bar } from '@/components/ui/Bar'
 import { Tap } from '@/components/ui/Tap'
 import { Text } from '@/components/ui/Text'
 import { usePhotoUri } from '@/hooks/usePhotos'
@@ -70,12 +70,7 @@ export const GardenCard = memo(function GardenCard({
         </Text>
         <View className="flex-row items-center gap-2">
           <View className="flex-1">
-            <Bar
-              key={id}
-              label={t('common:health')}
-              percent={health}
-              hue={healthHue(health)}
-            />
+            <HealthBar key={id} health={health} />
           </View>
           <Text variant="smallStrong" color={healthHue(health)}>
             {health}

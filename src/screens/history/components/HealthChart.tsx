@@ -5,7 +5,7 @@ import { type HealthPoint, healthOverTime } from '@/care/history'
 import type { PlantCare } from '@/care/plant-care'
 import type { Step } from '@/care/replay'
 import { healthHue } from '@/components/emblems'
-import { Bar } from '@/components/ui/Bar'
+import { HealthBar } from '@/components/HealthBar'
 import { Card } from '@/components/ui/Card'
 import { Text } from '@/components/ui/Text'
 import { t } from '@/i18n'
@@ -99,11 +99,7 @@ export const HealthChart = memo(function HealthChart({ care, steps }: Props) {
         </View>
       ) : (
         <>
-          <Bar
-            label={t('common:health')}
-            percent={health}
-            hue={healthHue(health)}
-          />
+          <HealthBar health={health} />
           <Text variant="small" color="muted">
             {t('history:chartTooShort')}
           </Text>

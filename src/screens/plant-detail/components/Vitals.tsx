@@ -3,7 +3,7 @@ import { stageAfter } from '@/care/growth'
 import { nextMilestone } from '@/care/milestones'
 import type { PlantCare } from '@/care/plant-care'
 import { healthHue } from '@/components/emblems'
-import { Bar } from '@/components/ui/Bar'
+import { HealthBar } from '@/components/HealthBar'
 import { Card } from '@/components/ui/Card'
 import { Icon } from '@/components/ui/Icon'
 import { Text } from '@/components/ui/Text'
@@ -24,11 +24,7 @@ export function Vitals({ care }: { care: PlantCare }) {
           {health}
         </Text>
       </View>
-      <Bar
-        label={t('common:health')}
-        percent={health}
-        hue={healthHue(health)}
-      />
+      <HealthBar health={health} />
 
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 pt-3">
         <Text variant="strong">{stageName(stage)}</Text>
